@@ -1,0 +1,11 @@
+/** Offsets binary floating-point error, so that 331.765 × 100 counts as exactly 33176.5. */
+const EPSILON = 1e-7;
+
+/** Rounds `value` half up to whole hundredths, the precision at which figures are displayed. */
+export function toHundredths(value: number): number {
+  return Math.round(value * 100 + EPSILON);
+}
+
+export function roundToTwoDecimals(value: number): number {
+  return toHundredths(value) / 100;
+}
