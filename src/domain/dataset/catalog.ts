@@ -21,8 +21,16 @@ export function createCatalog(dataset: Dataset): Catalog {
   const percentileTables = groupBy(dataset.percentiles, row => row.year);
 
   function getYearStats(schoolId: string): SchoolYearStat[] {
-    const startIndex = sortedIndexBy(dataset.yearStats, { schoolId }, stat => stat.schoolId);
-    const endIndex = sortedLastIndexBy(dataset.yearStats, { schoolId }, stat => stat.schoolId);
+    const startIndex = sortedIndexBy<{ schoolId: string }>(
+      dataset.yearStats,
+      { schoolId },
+      'schoolId',
+    );
+    const endIndex = sortedLastIndexBy<{ schoolId: string }>(
+      dataset.yearStats,
+      { schoolId },
+      'schoolId',
+    );
     return dataset.yearStats.slice(startIndex, endIndex);
   }
 

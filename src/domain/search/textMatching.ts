@@ -1,4 +1,4 @@
-import { deburr, uniq } from 'lodash-es';
+import { compact, deburr, uniq } from 'lodash-es';
 
 /** Text prepared for matching. The dataset build precomputes it for every school. */
 export interface SearchableText {
@@ -11,11 +11,12 @@ export interface SearchableText {
 export type TextMatcher = (candidate: SearchableText) => boolean;
 
 const APOSTROPHES = /['’‘`´]/g;
-const WORD = /[\p{L}\p{N}]+/gu;
+/** Whitespace, and the punctuation of ASCII, Latin-1 and the General Punctuation block. */
+const SEPARATORS = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f]+/;
 
 /** Splits `text` into lower-case words without diacritics. İ, I, ı and i all become i. */
 export function foldWords(text: string): string[] {
-  return deburr(text).toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
+  return compact(deburr(text).toLowerCase().replace(APOSTROPHES, '').split(SEPARATORS));
 }
 
 export function createSearchableText(text: string): SearchableText {
