@@ -1,0 +1,28 @@
+import chanceRecords from '../assets/data/chanceRecords.json';
+import cities from '../assets/data/cities.json';
+import examScales from '../assets/data/examScales.json';
+import fields from '../assets/data/fields.json';
+import languages from '../assets/data/languages.json';
+import meta from '../assets/data/meta.json';
+import percentiles from '../assets/data/percentiles.json';
+import schools from '../assets/data/schools.json';
+import sortOrders from '../assets/data/sortOrders.json';
+import yearStats from '../assets/data/yearStats.json';
+import type { Dataset, School } from '../domain/dataset/types';
+
+/** Returns the output of `npm run data`, which has validated it at build time. */
+export function loadBundledDataset(): Dataset {
+  return {
+    meta,
+    cities,
+    fields,
+    languages,
+    // A JSON import widens the enum values to `string`.
+    schools: schools as School[],
+    sortOrders,
+    yearStats,
+    percentiles,
+    examScales,
+    chanceRecords,
+  };
+}
