@@ -9,3 +9,14 @@ export function toHundredths(value: number): number {
 export function roundToTwoDecimals(value: number): number {
   return toHundredths(value) / 100;
 }
+
+/** Subtracts the two-decimal forms, so that the result agrees with the displayed operands. */
+export function subtractDisplayedValues(
+  minuend: number | null,
+  subtrahend: number | null,
+): number | null {
+  if (minuend === null || subtrahend === null) {
+    return null;
+  }
+  return (toHundredths(minuend) - toHundredths(subtrahend)) / 100;
+}

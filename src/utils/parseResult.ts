@@ -1,0 +1,2 @@
+export type ParseResult<Value, ErrorCode> =
+  { value: Value; error: null } | { value: null; error: ErrorCode };
