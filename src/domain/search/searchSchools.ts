@@ -1,0 +1,47 @@
+import type { Dataset, School } from '../dataset/types';
+import { hasOptionalFactFilter, type SearchFilters, type SearchSort } from './filters';
+import { createFilterPredicates, createRangePredicate, hasUnknownFilteredFact } from './predicates';
+
+export interface SearchQuery {
+  filters: SearchFilters;
+  sort: SearchSort;
+  planningScore: number | null;
+}
+
+export interface SearchResult {
+  schools: School[];
+  /** Schools that match every filter except the range. */
+  outOfRangeCount: number;
+  /** Members of `schools` that match only because a filtered fact is unknown. */
+  unknownFactCount: number;
+}
+
+function getSortedSchools(
+  { schools, sortOrders }: Dataset,
+  { key, direction }: SearchSort,
+): School[] {
+  if (key === 'name') {
+    return direction === 'ascending' ? schools : [...schools].reverse();
+  }
+  return sortOrders[key][direction].map(index => schools[index] as School);
+}
+
+export function searchSchools(dataset: Dataset, query: SearchQuery): SearchResult {
+  const { filters, sort, planningScore } = query;
+  const isUnknown = (school: School): boolean => hasUnknownFilteredFact(school, filters);
+
+  let matches = getSortedSchools(dataset, sort);
+  for (const predicate of createFilterPredicates(filters, planningScore)) {
+    matches = matches.filter(predicate);
+  }
+  if (filters.excludesUnknown) {
+    matches = matches.filter(school => !isUnknown(school));
+  }
+  const schools = filters.range ? matches.filter(createRangePredicate(filters.range)) : matches;
+
+  return {
+    schools,
+    outOfRangeCount: matches.length - schools.length,
+    unknownFactCount: hasOptionalFactFilter(filters) ? schools.filter(isUnknown).length : 0,
+  };
+}
