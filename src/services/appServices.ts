@@ -1,0 +1,36 @@
+import { createCatalog, type Catalog } from '../domain/dataset/catalog';
+import type { Dataset } from '../domain/dataset/types';
+import { createListService, type ListService } from './listService';
+import { createResultSetService, type ResultSetService } from './resultSetService';
+import type { ShareText } from './share';
+import { DocumentStore } from './storage/DocumentStore';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+import { createTagService, type TagService } from './tagService';
+
+/** What an entry point hands to the app. */
+export interface AppDependencies {
+  storage: KeyValueStorage;
+  shareText: ShareText;
+  dataset: Dataset;
+}
+
+export interface AppServices {
+  catalog: Catalog;
+  documentStore: DocumentStore;
+  resultSetService: ResultSetService;
+  listService: ListService;
+  tagService: TagService;
+  shareText: ShareText;
+}
+
+export function createAppServices({ storage, shareText, dataset }: AppDependencies): AppServices {
+  const documentStore = new DocumentStore(storage);
+  return {
+    catalog: createCatalog(dataset),
+    documentStore,
+    resultSetService: createResultSetService(documentStore),
+    listService: createListService(documentStore),
+    tagService: createTagService(documentStore),
+    shareText,
+  };
+}
