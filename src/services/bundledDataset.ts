@@ -8,7 +8,7 @@ import percentiles from '../assets/data/percentiles.json';
 import schools from '../assets/data/schools.json';
 import sortOrders from '../assets/data/sortOrders.json';
 import yearStats from '../assets/data/yearStats.json';
-import type { Dataset, School } from '../domain/dataset/types';
+import type { Dataset, School, SchoolYearStat } from '../domain/dataset/types';
 
 /** Returns the output of `npm run data`, which has validated it at build time. */
 export function loadBundledDataset(): Dataset {
@@ -17,10 +17,9 @@ export function loadBundledDataset(): Dataset {
     cities,
     fields,
     languages,
-    // A JSON import widens the enum values to `string`.
     schools: schools as School[],
     sortOrders,
-    yearStats,
+    yearStats: yearStats as SchoolYearStat[],
     percentiles,
     examScales,
     chanceRecords,
