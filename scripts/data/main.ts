@@ -20,6 +20,6 @@ try {
   if (!(error instanceof TableError)) {
     throw error;
   }
-  console.error(`${error.message}\nNothing was written to ${options.output}.`);
+  console.error(`Invalid table; ${options.output} is unchanged.\n${error.message}`);
   process.exitCode = 1;
 }

@@ -27,7 +27,7 @@ export function parseCsv(fileName: string, bytes: Buffer, columns: string[]): Cs
     throw new TableError(
       { fileName },
       `no header row; expected the columns ${columns.join(', ')} ` +
-        'in UTF-8, separated by commas or semicolons',
+        'in UTF-8, separated by commas or semicolons, not tabs',
     );
   }
   const headerNames = header.values.map(normalizeColumnName);
