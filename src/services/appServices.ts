@@ -1,6 +1,8 @@
 import { createCatalog, type Catalog } from '../domain/dataset/catalog';
 import type { Dataset } from '../domain/dataset/types';
+import { ComparisonStore } from './ComparisonStore';
 import { createListService, type ListService } from './listService';
+import { NoteDraftStore } from './NoteDraftStore';
 import { createResultSetService, type ResultSetService } from './resultSetService';
 import type { ShareText } from './share';
 import { DocumentStore } from './storage/DocumentStore';
@@ -17,6 +19,8 @@ export interface AppDependencies {
 export interface AppServices {
   catalog: Catalog;
   documentStore: DocumentStore;
+  noteDraftStore: NoteDraftStore;
+  comparisonStore: ComparisonStore;
   resultSetService: ResultSetService;
   listService: ListService;
   tagService: TagService;
@@ -25,11 +29,14 @@ export interface AppServices {
 
 export function createAppServices({ storage, shareText, dataset }: AppDependencies): AppServices {
   const documentStore = new DocumentStore(storage);
+  const listService = createListService(documentStore);
   return {
     catalog: createCatalog(dataset),
     documentStore,
+    noteDraftStore: new NoteDraftStore(listService),
+    comparisonStore: new ComparisonStore(),
     resultSetService: createResultSetService(documentStore),
-    listService: createListService(documentStore),
+    listService,
     tagService: createTagService(documentStore),
     shareText,
   };

@@ -1,4 +1,5 @@
 import { noop, omit } from 'lodash-es';
+import { ObservableValue } from '../../utils/ObservableValue';
 import {
   DOCUMENT_KEYS,
   EMPTY_DOCUMENTS,
@@ -28,24 +29,16 @@ export interface DocumentAccess {
 }
 
 /** Runs all storage operations in order, and publishes a change only after it is stored. */
-export class DocumentStore {
+export class DocumentStore extends ObservableValue<StoreSnapshot> {
   private readonly storage: KeyValueStorage;
-  private readonly listeners = new Set<() => void>();
-  private snapshot: StoreSnapshot = { ...EMPTY_DOCUMENTS, problems: {}, isLoaded: false };
   private queue: Promise<unknown>;
 
   /** Starts loading. Operations wait until the load has finished. */
   constructor(storage: KeyValueStorage) {
+    super({ ...EMPTY_DOCUMENTS, problems: {}, isLoaded: false });
     this.storage = storage;
     this.queue = this.loadAllDocuments();
   }
-
-  getSnapshot = (): StoreSnapshot => this.snapshot;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   runExclusive<Result>(task: (access: DocumentAccess) => Promise<Result>): Promise<Result> {
     const result = this.queue.then(() =>
@@ -98,7 +91,7 @@ export class DocumentStore {
   private async loadDocument(key: DocumentKey): Promise<void> {
     const { value, error } = await readDocument(this.storage, key);
     if (error) {
-      this.publishChanges({ problems: { ...this.snapshot.problems, [key]: error } });
+      this.publishChanges({ problems: { ...this.getSnapshot().problems, [key]: error } });
     } else {
       this.publishDocument(key, value);
     }
@@ -106,10 +99,10 @@ export class DocumentStore {
 
   /** Reads a document with a problem once more, because a read failure may be transient. */
   private async ensureReadable(key: DocumentKey): Promise<void> {
-    if (this.snapshot.problems[key]) {
+    if (this.getSnapshot().problems[key]) {
       await this.loadDocument(key);
     }
-    const problem = this.snapshot.problems[key];
+    const problem = this.getSnapshot().problems[key];
     if (problem) {
       throw new UnreadableDocumentError(key, problem);
     }
@@ -117,7 +110,7 @@ export class DocumentStore {
 
   private async read<Key extends DocumentKey>(key: Key): Promise<Documents[Key]> {
     await this.ensureReadable(key);
-    return this.snapshot[key];
+    return this.getSnapshot()[key];
   }
 
   private async write<Key extends DocumentKey>(key: Key, data: Documents[Key]): Promise<void> {
@@ -131,12 +124,7 @@ export class DocumentStore {
   }
 
   private publishDocument<Key extends DocumentKey>(key: Key, data: Documents[Key]): void {
-    const { problems } = this.snapshot;
+    const { problems } = this.getSnapshot();
     this.publishChanges({ [key]: data, problems: problems[key] ? omit(problems, key) : problems });
-  }
-
-  private publishChanges(changes: Partial<StoreSnapshot>): void {
-    this.snapshot = { ...this.snapshot, ...changes };
-    this.listeners.forEach(listener => listener());
   }
 }
