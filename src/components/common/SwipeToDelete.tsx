@@ -1,0 +1,78 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { RADII, SPACING } from '../../constants/layout';
+import { useTheme } from '../../store/ThemeContext';
+import { Icon } from './Icon';
+
+/** Smaller than the drag and scroll thresholds, so that a diagonal swipe wins over both. */
+const ACTIVATION_DISTANCE = 8;
+const MAX_VERTICAL_DRIFT = 14;
+const DELETE_DISTANCE = 90;
+const SLIDE_TIMING = { duration: 160 };
+
+interface SwipeToDeleteProps {
+  /** Resolves to false if the row was not deleted, which slides it back. */
+  onDelete(): Promise<boolean>;
+}
+
+export function SwipeToDelete({
+  onDelete,
+  children,
+}: PropsWithChildren<SwipeToDeleteProps>): ReactNode {
+  const { colors } = useTheme();
+  const [isSwiping, setIsSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  function slideBack(): void {
+    offset.set(withTiming(0, SLIDE_TIMING, () => scheduleOnRN(setIsSwiping, false)));
+  }
+
+  async function finishSwipe(shouldDelete: boolean): Promise<void> {
+    const isDeleted = shouldDelete && (await onDelete());
+    if (!isDeleted) {
+      slideBack();
+    }
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onUpdate(event => offset.set(Math.min(event.translationX, 0)))
+    .onEnd((event, isCompleted) =>
+      scheduleOnRN(finishSwipe, isCompleted && event.translationX < -DELETE_DISTANCE),
+    );
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        {isSwiping && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.action,
+              { backgroundColor: colors.negativeTint },
+            ]}
+          >
+            <Icon name="trash-can-outline" color="negative" />
+          </View>
+        )}
+        <Animated.View style={[rowStyle, isSwiping && styles.swipingRow]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.xl,
+    borderRadius: RADII.card,
+  },
+  swipingRow: { pointerEvents: 'none' },
+});

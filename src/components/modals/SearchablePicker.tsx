@@ -1,0 +1,77 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import { createSearchableText, createTextMatcher } from '../../domain/search/textMatching';
+import { useTranslation } from '../../store/TranslationContext';
+import { Hint } from '../common/Hint';
+import { OptionRow } from '../common/OptionRow';
+import { SearchBox } from '../forms/SearchBox';
+import { Column } from '../layout/Flex';
+import { SheetLayout } from './SheetLayout';
+
+export interface PickerOption<Value> {
+  value: Value;
+  label: string;
+  /** Shown below the label, and searched with it. */
+  hint?: string;
+}
+
+interface SearchablePickerProps<Value> {
+  /** Must keep its identity between renders. */
+  options: PickerOption<Value>[];
+  isSelected(value: Value): boolean;
+  onToggle(value: Value): void;
+  hint?: string;
+  footer: ReactNode;
+}
+
+/** The content of a full-height sheet that picks several values from a long list. */
+export function SearchablePicker<Value>({
+  options,
+  isSelected,
+  onToggle,
+  hint,
+  footer,
+}: SearchablePickerProps<Value>): ReactNode {
+  const { strings } = useTranslation();
+  const [query, setQuery] = useState('');
+  const searchableOptions = useMemo(
+    () =>
+      options.map(option => ({
+        ...option,
+        ...createSearchableText(`${option.label} ${option.hint ?? ''}`),
+      })),
+    [options],
+  );
+
+  return (
+    <SheetLayout hasOwnScrolling footer={footer}>
+      <Column style={styles.inset}>
+        <SearchBox label={strings.common.searchOptions} value={query} onChangeText={setQuery} />
+      </Column>
+      <FlatList
+        data={searchableOptions.filter(createTextMatcher(query))}
+        keyExtractor={option => `${option.label} ${option.hint}`}
+        renderItem={({ item }) => (
+          <OptionRow
+            role="checkbox"
+            label={item.label}
+            hint={item.hint}
+            isChecked={isSelected(item.value)}
+            onPress={() => onToggle(item.value)}
+          />
+        )}
+        ListHeaderComponent={<Hint>{hint}</Hint>}
+        ListEmptyComponent={<Hint>{strings.common.noMatchingOptions}</Hint>}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        windowSize={3}
+        contentContainerStyle={styles.inset}
+      />
+    </SheetLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+});
