@@ -19,6 +19,10 @@ const LAYERS = [
 ];
 const REACT_FREE_DIRECTORIES = ['domain', 'utils'];
 const SCREEN_AREAS = ['calculate', 'search', 'school', 'compare', 'list', 'settings'];
+const LODASH_INDEX = {
+  name: 'lodash-es',
+  message: 'Metro does not tree-shake. Import lodash-es/<function>.',
+};
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
 
 function restrictDirectories(directories, message) {
@@ -32,7 +36,12 @@ function createImportRule(files, patterns) {
   );
   return {
     files: [files],
-    rules: { 'no-restricted-imports': ['error', { patterns: [...outsidePatterns, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [LODASH_INDEX], patterns: [...outsidePatterns, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -7,6 +7,7 @@ import {
   buildExamScales,
   buildPercentiles,
   buildSchools,
+  buildSearchIndex,
   buildYearStats,
 } from './buildRecords';
 import { readTables } from './readTables';
@@ -51,6 +52,7 @@ export function buildDataset(inputDirectory: string, builtAt: string): Dataset {
     ...records,
     fields: uniq(compact(schools.map(school => school.field))).sort(compareTurkish),
     languages: getLanguagesByFrequency(schools),
+    searchIndex: buildSearchIndex(schools),
     sortOrders: buildSortOrders(schools),
     chanceRecords: measureChanceRecords(records),
   };

@@ -7,7 +7,7 @@ import type {
   SchoolYearStat,
 } from '../../src/domain/dataset/types';
 import { mapSubjects } from '../../src/domain/scoring/subjects';
-import { createSearchableText } from '../../src/domain/search/textMatching';
+import { createTextIndex, type TextIndex } from '../../src/domain/search/textIndex';
 import type { Tables } from './readTables';
 import { compareSchoolNames, compareTurkish } from './sorting';
 
@@ -55,8 +55,15 @@ function buildSchool(
     baseScore: latestStat?.base_score ?? null,
     percentile: latestStat?.percentile ?? null,
     quota: latestStat?.quota ?? null,
-    ...createSearchableText(compact([row.name, row.district, cityName, row.field]).join(' ')),
   };
+}
+
+export function buildSearchIndex(schools: School[]): TextIndex {
+  return createTextIndex(
+    schools.map(({ name, district, cityName, field }) =>
+      compact([name, district, cityName, field]).join(' '),
+    ),
+  );
 }
 
 export function buildYearStats({ yearStats }: Tables): SchoolYearStat[] {

@@ -9,6 +9,7 @@ export const DATASET_KEYS: (keyof Dataset)[] = [
   'fields',
   'languages',
   'schools',
+  'searchIndex',
   'sortOrders',
   'yearStats',
   'percentiles',

@@ -8,10 +8,7 @@ type KeyedRow = [key: string | number, content: unknown];
 const ROW_SELECTORS: Record<string, (dataset: Dataset) => KeyedRow[]> = {
   [TABLE_FILE_NAMES.cities]: ({ cities }) => cities.map(city => [city.code, city.name]),
   [TABLE_FILE_NAMES.schools]: ({ schools }) =>
-    schools.map(school => [
-      school.id,
-      omit(school, [...METRICS, 'cityName', 'searchText', 'compactSearchText']),
-    ]),
+    schools.map(school => [school.id, omit(school, [...METRICS, 'cityName'])]),
   [TABLE_FILE_NAMES.yearStats]: ({ yearStats }) =>
     yearStats.map(stat => [`${stat.schoolId} ${stat.year}`, stat]),
   [TABLE_FILE_NAMES.percentiles]: ({ percentiles }) =>

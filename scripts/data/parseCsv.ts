@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import { compact, difference, intersection, zipObject } from 'lodash-es';
-import { foldWords } from '../../src/domain/search/textMatching';
+import { foldWords } from '../../src/domain/search/foldWords';
 import { TableError, type TableLocation } from './TableError';
 
 export interface CsvRow {

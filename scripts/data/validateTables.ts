@@ -1,6 +1,6 @@
 import { groupBy, max, orderBy, sumBy } from 'lodash-es';
 import { MAX_SCORE, SUBJECT_RULES, SUBJECTS } from '../../src/domain/scoring/subjects';
-import { foldWords } from '../../src/domain/search/textMatching';
+import { foldWords } from '../../src/domain/search/foldWords';
 import { TABLE_FILE_NAMES, type Tables } from './readTables';
 import { TableError, type TableLocation } from './TableError';
 

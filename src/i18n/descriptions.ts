@@ -1,7 +1,8 @@
-import { compact } from 'lodash-es';
-import type { School, SchoolIdentity } from '../domain/dataset/types';
+import compact from 'lodash-es/compact';
+import { METRICS, type School, type SchoolIdentity } from '../domain/dataset/types';
 import type { Plan } from '../domain/planning/plan';
 import type { Rank } from '../domain/planning/rank';
+import { MISSING_VALUE } from './formatters';
 import type { Strings } from './tr';
 import type { Translation } from './translations';
 
@@ -68,4 +69,23 @@ export function describePlanningScore(plan: Plan, { strings, formatDecimal }: Tr
 
 export function describeRank(rank: Rank, { strings, formatRank }: Translation): string {
   return strings.planning.rankOrigins[rank.origin](formatRank(rank.percentile), rank.examYear);
+}
+
+export function getLatestFigures(
+  school: School,
+  { strings, formatMetric }: Translation,
+): { label: string; value: string }[] {
+  return METRICS.map(metric => ({
+    label: strings.schoolFacts.metrics[metric],
+    value: formatMetric(metric, school[metric]),
+  }));
+}
+
+/** The known figures of the latest year on one line. Empty if there are none. */
+export function describeLatestFigures(school: School, translation: Translation): string {
+  return joinDetails(
+    getLatestFigures(school, translation).map(
+      ({ label, value }) => value !== MISSING_VALUE && `${label} ${value}`,
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-import { without } from 'lodash-es';
+import without from 'lodash-es/without';
 import { addToComparison } from '../domain/comparison';
 import { ObservableValue } from '../utils/ObservableValue';
 

@@ -1,4 +1,4 @@
-import { omitBy } from 'lodash-es';
+import omitBy from 'lodash-es/omitBy';
 import type { NoteKind } from '../domain/list/types';
 import { ObservableValue } from '../utils/ObservableValue';
 import type { ListService } from './listService';

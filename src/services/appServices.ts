@@ -1,5 +1,6 @@
 import { createCatalog, type Catalog } from '../domain/dataset/catalog';
 import type { Dataset } from '../domain/dataset/types';
+import type { Settings } from '../domain/settings';
 import { ComparisonStore } from './ComparisonStore';
 import { createListService, type ListService } from './listService';
 import { NoteDraftStore } from './NoteDraftStore';
@@ -24,6 +25,7 @@ export interface AppServices {
   resultSetService: ResultSetService;
   listService: ListService;
   tagService: TagService;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
   shareText: ShareText;
 }
 
@@ -38,6 +40,8 @@ export function createAppServices({ storage, shareText, dataset }: AppDependenci
     resultSetService: createResultSetService(documentStore),
     listService,
     tagService: createTagService(documentStore),
+    updateSettings: changes =>
+      documentStore.updateDocument('settings', settings => ({ ...settings, ...changes })),
     shareText,
   };
 }

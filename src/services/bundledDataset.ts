@@ -6,6 +6,7 @@ import languages from '../assets/data/languages.json';
 import meta from '../assets/data/meta.json';
 import percentiles from '../assets/data/percentiles.json';
 import schools from '../assets/data/schools.json';
+import searchIndex from '../assets/data/searchIndex.json';
 import sortOrders from '../assets/data/sortOrders.json';
 import yearStats from '../assets/data/yearStats.json';
 import type { Dataset, School, SchoolYearStat } from '../domain/dataset/types';
@@ -18,6 +19,7 @@ export function loadBundledDataset(): Dataset {
     fields,
     languages,
     schools: schools as School[],
+    searchIndex: searchIndex as Dataset['searchIndex'],
     sortOrders,
     yearStats: yearStats as SchoolYearStat[],
     percentiles,

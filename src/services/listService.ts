@@ -1,4 +1,5 @@
-import { intersection, union } from 'lodash-es';
+import intersection from 'lodash-es/intersection';
+import union from 'lodash-es/union';
 import uuid from 'react-native-uuid';
 import type { School } from '../domain/dataset/types';
 import { appendEntry, moveEntry, removeEntry, restoreEntry } from '../domain/list/entries';

@@ -1,4 +1,5 @@
-import { union, xor } from 'lodash-es';
+import union from 'lodash-es/union';
+import xor from 'lodash-es/xor';
 import uuid from 'react-native-uuid';
 import { findTagByName, getLeastUsedColor, saveTag } from '../domain/list/tags';
 import type { Tag } from '../domain/list/types';

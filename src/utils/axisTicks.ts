@@ -1,4 +1,5 @@
-import { range, round } from 'lodash-es';
+import range from 'lodash-es/range';
+import round from 'lodash-es/round';
 
 const MAX_INTERVAL_COUNT = 4;
 const STEP_MULTIPLIERS = [1, 2, 5];

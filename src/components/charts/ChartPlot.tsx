@@ -1,4 +1,4 @@
-import { compact } from 'lodash-es';
+import compact from 'lodash-es/compact';
 import { Fragment, type ReactNode } from 'react';
 import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { RADII } from '../../constants/layout';

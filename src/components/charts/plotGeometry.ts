@@ -1,4 +1,4 @@
-import { clamp } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
 import type { Metric } from '../../domain/dataset/types';
 import { RANGE_BOUNDS } from '../../domain/search/filters';
 import { calculateTicks, type AxisBounds } from '../../utils/axisTicks';

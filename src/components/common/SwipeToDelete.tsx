@@ -16,10 +16,12 @@ const SLIDE_TIMING = { duration: 160 };
 interface SwipeToDeleteProps {
   /** Resolves to false if the row was not deleted, which slides it back. */
   onDelete(): Promise<boolean>;
+  isEnabled?: boolean;
 }
 
 export function SwipeToDelete({
   onDelete,
+  isEnabled = true,
   children,
 }: PropsWithChildren<SwipeToDeleteProps>): ReactNode {
   const { colors } = useTheme();
@@ -39,6 +41,7 @@ export function SwipeToDelete({
   }
 
   const pan = Gesture.Pan()
+    .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
     .onStart(() => scheduleOnRN(setIsSwiping, true))

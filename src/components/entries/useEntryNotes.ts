@@ -1,4 +1,4 @@
-import { debounce } from 'lodash-es';
+import debounce from 'lodash-es/debounce';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { ListEntry, NoteKind } from '../../domain/list/types';
 import { useServices } from '../../store/ServicesContext';

@@ -1,4 +1,4 @@
-import { isEmpty } from 'lodash-es';
+import isEmpty from 'lodash-es/isEmpty';
 import { useState, type ReactNode } from 'react';
 import { DOCUMENT_KEYS } from '../../services/storage/documents';
 import { useServices } from '../../store/ServicesContext';

@@ -1,4 +1,4 @@
-import { mapValues } from 'lodash-es';
+import mapValues from 'lodash-es/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

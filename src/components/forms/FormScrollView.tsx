@@ -1,4 +1,4 @@
-import { noop } from 'lodash-es';
+import noop from 'lodash-es/noop';
 import { createContext, useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';

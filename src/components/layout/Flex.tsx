@@ -8,6 +8,11 @@ interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
+interface ColumnProps extends FlexProps {
+  /** Like `fill`, but starts from its content's size, so that a wrapping row can break before it. */
+  grow?: boolean;
+}
+
 interface RowProps extends FlexProps {
   wrap?: boolean;
   alignTop?: boolean;
@@ -39,13 +44,19 @@ export function Row({
   );
 }
 
-export function Column({ gap = 'sm', fill, style, ...viewProps }: FlexProps): ReactNode {
-  return <View {...viewProps} style={[{ gap: SPACING[gap] }, fill && styles.fill, style]} />;
+export function Column({ gap = 'sm', fill, grow, style, ...viewProps }: ColumnProps): ReactNode {
+  return (
+    <View
+      {...viewProps}
+      style={[{ gap: SPACING[gap] }, fill && styles.fill, grow && styles.grow, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   wrap: { flexWrap: 'wrap' },
   alignTop: { alignItems: 'flex-start' },
   spaceBetween: { justifyContent: 'space-between' },

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { AppText } from '../common/AppText';
+import { Hint } from '../common/Hint';
 import { Column, Row } from './Flex';
 
 interface PageHeaderProps {
@@ -10,18 +11,20 @@ interface PageHeaderProps {
   actions?: ReactNode;
 }
 
-export function PageHeader({ title, subtitle, actions }: PageHeaderProps): ReactNode {
+export function PageHeader({
+  title,
+  subtitle,
+  actions,
+  children,
+}: PropsWithChildren<PageHeaderProps>): ReactNode {
   return (
     <Row alignTop style={styles.header}>
       <Column fill gap="xxs" style={styles.titles}>
         <AppText variant="pageTitle" role="heading">
           {title}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        )}
+        <Hint>{subtitle}</Hint>
+        {children}
       </Column>
       {actions}
     </Row>

@@ -1,10 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The narrowest window that the side-by-side layouts fit at the default text size. */
-const MIN_EFFECTIVE_WIDTH = 310;
+const SIDE_BY_SIDE_LAYOUT_WIDTH = 310;
 
-/** Whether the system text size is too large for side-by-side layouts at this window width. */
-export function useIsLargeText(): boolean {
+/**
+ * Whether the system text size is too large for a layout that needs a window of `requiredWidth`
+ * at the default text size.
+ */
+export function useIsLargeText(requiredWidth = SIDE_BY_SIDE_LAYOUT_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_EFFECTIVE_WIDTH;
+  return requiredWidth * fontScale > width;
 }

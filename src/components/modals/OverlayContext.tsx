@@ -1,5 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
-import { noop, without } from 'lodash-es';
+import noop from 'lodash-es/noop';
+import without from 'lodash-es/without';
 import {
   createContext,
   useContext,

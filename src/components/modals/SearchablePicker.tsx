@@ -1,8 +1,11 @@
+import range from 'lodash-es/range';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { createSearchableText, createTextMatcher } from '../../domain/search/textMatching';
+import { createTextIndex } from '../../domain/search/textIndex';
+import { filterByText } from '../../domain/search/textSearch';
 import { useTranslation } from '../../store/TranslationContext';
+import { getItemsAt } from '../../utils/arrays';
 import { Hint } from '../common/Hint';
 import { OptionRow } from '../common/OptionRow';
 import { SearchBox } from '../forms/SearchBox';
@@ -35,12 +38,8 @@ export function SearchablePicker<Value>({
 }: SearchablePickerProps<Value>): ReactNode {
   const { strings } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchableOptions = useMemo(
-    () =>
-      options.map(option => ({
-        ...option,
-        ...createSearchableText(`${option.label} ${option.hint ?? ''}`),
-      })),
+  const textIndex = useMemo(
+    () => createTextIndex(options.map(({ label, hint = '' }) => `${label} ${hint}`)),
     [options],
   );
 
@@ -50,7 +49,7 @@ export function SearchablePicker<Value>({
         <SearchBox label={strings.common.searchOptions} value={query} onChangeText={setQuery} />
       </Column>
       <FlatList
-        data={searchableOptions.filter(createTextMatcher(query))}
+        data={getItemsAt(options, filterByText(textIndex, query, range(options.length)))}
         keyExtractor={option => `${option.label} ${option.hint}`}
         renderItem={({ item }) => (
           <OptionRow

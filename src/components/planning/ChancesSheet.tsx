@@ -1,4 +1,4 @@
-import { round } from 'lodash-es';
+import round from 'lodash-es/round';
 import type { ReactNode } from 'react';
 import { CHANCES } from '../../domain/planning/chance';
 import { findChanceRecord } from '../../domain/planning/plan';

@@ -1,4 +1,4 @@
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import { memo, useState, type ReactNode } from 'react';
 import { METRICS, type Metric, type School } from '../../domain/dataset/types';
 import { getScoreAtRank, type Rank } from '../../domain/planning/rank';

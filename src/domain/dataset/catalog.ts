@@ -1,4 +1,6 @@
-import { groupBy, sortedIndexBy, sortedLastIndexBy } from 'lodash-es';
+import groupBy from 'lodash-es/groupBy';
+import sortedIndexBy from 'lodash-es/sortedIndexBy';
+import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy';
 import type { Dataset, PercentileRow, School, SchoolYearStat } from './types';
 
 /** The dataset with its lookups. */

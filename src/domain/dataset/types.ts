@@ -1,6 +1,6 @@
 import type { Chance } from '../planning/chance';
 import type { Subject } from '../scoring/subjects';
-import type { SearchableText } from '../search/textMatching';
+import type { TextIndex } from '../search/textIndex';
 
 export const SCHOOL_TYPES = [
   'science',
@@ -45,7 +45,7 @@ export interface SchoolIdentity {
 }
 
 /** One programme that a pupil can choose, with the figures of `DatasetMeta.latestYear`. */
-export interface School extends SchoolIdentity, Figures, SearchableText {
+export interface School extends SchoolIdentity, Figures {
   id: string;
   cityCode: number;
   boarding: Boarding | null;
@@ -110,6 +110,8 @@ export interface Dataset {
   /** ISO 639-1 codes, most frequent first. */
   languages: string[];
   schools: School[];
+  /** Over the name, district, city and field of each of `schools`. */
+  searchIndex: TextIndex;
   /** Permutations of the indexes of `schools`: missing figures last, ties in name order. */
   sortOrders: Record<Metric, Record<SortDirection, number[]>>;
   /** Sorted by school id, then by ascending year. */

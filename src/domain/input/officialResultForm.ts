@@ -1,4 +1,4 @@
-import { range } from 'lodash-es';
+import range from 'lodash-es/range';
 import type { OfficialResult } from '../resultSets/types';
 import { parsePercentile, parseScore, type DecimalError } from './decimal';
 
@@ -16,8 +16,17 @@ export interface ParsedOfficialResultForm {
   isPercentileRequired: boolean;
 }
 
-export function getSelectableExamYears(latestYear: number, deviceYear: number): number[] {
-  return range(latestYear, Math.max(latestYear, deviceYear) + 1);
+/** Zero-based: the exam is held in June, so no result of the current year exists before then. */
+const EXAM_MONTH_INDEX = 5;
+
+export function getSelectableExamYears(latestYear: number, today: Date): number[] {
+  return range(latestYear, Math.max(latestYear, today.getFullYear()) + 1);
+}
+
+/** The year of the most recent exam. */
+export function getDefaultExamYear(latestYear: number, today: Date): number {
+  const isBeforeExam = today.getMonth() < EXAM_MONTH_INDEX;
+  return Math.max(latestYear, today.getFullYear() - (isBeforeExam ? 1 : 0));
 }
 
 export function parseOfficialResultForm(

@@ -47,3 +47,7 @@ export function filterChoices(choices: Choice[], { tagId, familyOpinion }: Choic
       (familyOpinion === null || entry.familyOpinion === familyOpinion),
   );
 }
+
+export function findChoice(choices: Choice[], schoolId: string): Choice | undefined {
+  return choices.find(choice => choice.entry.schoolId === schoolId);
+}

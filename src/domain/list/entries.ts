@@ -1,5 +1,6 @@
 /** Pure operations on the list entries, which are kept in position order. */
-import { clamp, pick } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
+import pick from 'lodash-es/pick';
 import { insertItem } from '../../utils/arrays';
 import type { School } from '../dataset/types';
 import { RuleViolationError } from '../errors';

@@ -1,4 +1,5 @@
-import { compact, groupBy } from 'lodash-es';
+import compact from 'lodash-es/compact';
+import groupBy from 'lodash-es/groupBy';
 import { classifyChance } from '../planning/chance';
 import { filterByAdmission, type Choice } from './choices';
 import { SUBMISSION_RULES } from './submissionRules';

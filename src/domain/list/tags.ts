@@ -1,4 +1,4 @@
-import { minBy } from 'lodash-es';
+import minBy from 'lodash-es/minBy';
 import { TAG_COLORS } from '../../constants/colors';
 import { normalizeName } from '../../utils/text';
 import { RuleViolationError } from '../errors';

@@ -1,6 +1,7 @@
 import type { Catalog } from '../dataset/catalog';
 import type { ChanceRecord } from '../dataset/types';
 import type { PlanningSource, ResultSet } from '../resultSets/types';
+import { classifyChance, type Chance } from './chance';
 import { getAnswerSheetRank, getOfficialRank, getScoreAtRank, type Rank } from './rank';
 
 export type PlanSource = PlanningSource | 'official' | 'convertedOfficial';
@@ -39,4 +40,17 @@ export function findChanceRecord(catalog: Catalog, rank: Rank): ChanceRecord | u
   return (
     records.find(record => rank.percentile <= record.maxPercentile) ?? records[records.length - 1]
   );
+}
+
+/** The chance on the exam's scale, or null if the planning score gives the same one. */
+export function getDifferingExamScaleChance(
+  catalog: Catalog,
+  plan: Plan,
+  baseScore: number | null,
+): Chance | null {
+  if (baseScore === null) {
+    return null;
+  }
+  const chance = classifyChance(baseScore, getLatestScaleScore(catalog, plan.rank));
+  return chance === classifyChance(baseScore, plan.score) ? null : chance;
 }

@@ -1,4 +1,4 @@
-import { findLast } from 'lodash-es';
+import findLast from 'lodash-es/findLast';
 import { roundToTwoDecimals, toHundredths } from '../../utils/rounding';
 import type { Catalog } from '../dataset/catalog';
 import type { ExamScale, SchoolYearStat } from '../dataset/types';

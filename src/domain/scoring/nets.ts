@@ -1,4 +1,5 @@
-import { identity, sumBy } from 'lodash-es';
+import identity from 'lodash-es/identity';
+import sumBy from 'lodash-es/sumBy';
 import { roundToTwoDecimals } from '../../utils/rounding';
 import {
   mapSubjects,

@@ -1,4 +1,6 @@
-import { clamp, isEqual, sumBy } from 'lodash-es';
+import clamp from 'lodash-es/clamp';
+import isEqual from 'lodash-es/isEqual';
+import sumBy from 'lodash-es/sumBy';
 import { roundToTwoDecimals } from '../../utils/rounding';
 import type { ExamScale } from '../dataset/types';
 import {

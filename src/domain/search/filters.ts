@@ -1,3 +1,6 @@
+import isEqual from 'lodash-es/isEqual';
+import union from 'lodash-es/union';
+import xorWith from 'lodash-es/xorWith';
 import type { Admission, Metric, SchoolType, SortDirection } from '../dataset/types';
 import type { Chance } from '../planning/chance';
 import { MAX_PERCENTILE, MIN_PERCENTILE } from '../scoring/percentiles';
@@ -113,4 +116,12 @@ export function changeFilters(
 /** Whether a filter reads a fact that some schools leave unknown. */
 export function hasOptionalFactFilter(filters: SearchFilters): boolean {
   return filters.gender !== null || filters.requiresBoarding || filters.hasPrepYear !== null;
+}
+
+/** Selects or deselects `district`. Its city is selected either way. */
+export function toggleDistrict(locations: LocationFilters, district: District): LocationFilters {
+  return {
+    cityCodes: union(locations.cityCodes, [district.cityCode]),
+    districts: xorWith(locations.districts, [district], isEqual),
+  };
 }

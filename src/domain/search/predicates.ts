@@ -1,9 +1,8 @@
-import { compact } from 'lodash-es';
+import compact from 'lodash-es/compact';
 import { toHundredths } from '../../utils/rounding';
 import type { School } from '../dataset/types';
 import { classifyChance, type Chance } from '../planning/chance';
 import type { FigureRange, LocationFilters, PupilGender, SearchFilters } from './filters';
-import { createTextMatcher } from './textMatching';
 
 export type SchoolPredicate = (school: School) => boolean;
 
@@ -42,7 +41,7 @@ function createPrepYearPredicate(hasPrepYear: boolean): SchoolPredicate {
   return school => school.hasPrepYear === null || school.hasPrepYear === hasPrepYear;
 }
 
-/** One predicate for each active filter other than the range, cheapest first. */
+/** One predicate for each active filter other than the text and the range. */
 export function createFilterPredicates(
   filters: SearchFilters,
   planningScore: number | null,
@@ -59,7 +58,6 @@ export function createFilterPredicates(
     filters.gender !== null && createGenderPredicate(filters.gender),
     filters.requiresBoarding && createBoardingPredicate(filters.gender),
     filters.hasPrepYear !== null && createPrepYearPredicate(filters.hasPrepYear),
-    filters.text !== '' && createTextMatcher(filters.text),
   ]);
 }
 

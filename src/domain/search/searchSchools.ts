@@ -1,6 +1,10 @@
+import range from 'lodash-es/range';
+import rangeRight from 'lodash-es/rangeRight';
+import { getItemsAt } from '../../utils/arrays';
 import type { Dataset, School } from '../dataset/types';
 import { hasOptionalFactFilter, type SearchFilters, type SearchSort } from './filters';
 import { createFilterPredicates, createRangePredicate, hasUnknownFilteredFact } from './predicates';
+import { filterByText } from './textSearch';
 
 export interface SearchQuery {
   filters: SearchFilters;
@@ -16,21 +20,22 @@ export interface SearchResult {
   unknownFactCount: number;
 }
 
-function getSortedSchools(
+function getSortedIndexes(
   { schools, sortOrders }: Dataset,
   { key, direction }: SearchSort,
-): School[] {
+): number[] {
   if (key === 'name') {
-    return direction === 'ascending' ? schools : [...schools].reverse();
+    return direction === 'ascending' ? range(schools.length) : rangeRight(schools.length);
   }
-  return sortOrders[key][direction].map(index => schools[index] as School);
+  return sortOrders[key][direction];
 }
 
 export function searchSchools(dataset: Dataset, query: SearchQuery): SearchResult {
   const { filters, sort, planningScore } = query;
   const isUnknown = (school: School): boolean => hasUnknownFilteredFact(school, filters);
 
-  let matches = getSortedSchools(dataset, sort);
+  const indexes = filterByText(dataset.searchIndex, filters.text, getSortedIndexes(dataset, sort));
+  let matches = getItemsAt(dataset.schools, indexes);
   for (const predicate of createFilterPredicates(filters, planningScore)) {
     matches = matches.filter(predicate);
   }

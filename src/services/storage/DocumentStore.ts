@@ -1,4 +1,5 @@
-import { noop, omit } from 'lodash-es';
+import noop from 'lodash-es/noop';
+import omit from 'lodash-es/omit';
 import { ObservableValue } from '../../utils/ObservableValue';
 import {
   DOCUMENT_KEYS,
