@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { TableRow } from '../../../components/common/TableRow';
+import { Column, Row } from '../../../components/layout/Flex';
+import { RADII, SPACING } from '../../../constants/layout';
+import type { School } from '../../../domain/dataset/types';
+
+export interface ComparisonRow {
+  label: string;
+  /** One value per school. */
+  values: string[];
+}
+
+interface ComparisonCardProps {
+  title: string;
+  schools: School[];
+  rows: ComparisonRow[];
+  hasFigures?: boolean;
+}
+
+/** Rows of values that line up with the column headers. */
+export function ComparisonCard({
+  title,
+  schools,
+  rows,
+  hasFigures,
+}: ComparisonCardProps): ReactNode {
+  return (
+    <Card padding="none" gap="none" style={styles.card}>
+      <AppText variant="cardTitle" role="heading" style={[styles.inset, styles.title]}>
+        {title}
+      </AppText>
+      {rows.map(({ label, values }) => (
+        <TableRow
+          key={label}
+          aria-label={`${title}, ${label}. ${schools.map((school, index) => `${school.name}: ${values[index]}`).join('; ')}`}
+        >
+          <Column fill gap="xxs">
+            <AppText variant="small" color="muted" style={styles.inset}>
+              {label}
+            </AppText>
+            <Row gap="xs" alignTop>
+              {schools.map((school, index) => (
+                <AppText
+                  key={school.id}
+                  variant={hasFigures ? 'bodyStrong' : 'smallStrong'}
+                  tabular={hasFigures}
+                  fill
+                  style={styles.inset}
+                >
+                  {values[index]}
+                </AppText>
+              ))}
+            </Row>
+          </Column>
+        </TableRow>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.control },
+  title: { paddingVertical: SPACING.sm },
+  inset: { paddingLeft: 6 },
+});
