@@ -1,0 +1,84 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { NumberBadge } from '../../../components/common/NumberBadge';
+import { RowPressable } from '../../../components/common/RowPressable';
+import { SwipeToDelete } from '../../../components/common/SwipeToDelete';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
+import { Column, Row } from '../../../components/layout/Flex';
+import { SPACING } from '../../../constants/layout';
+import type { Choice } from '../../../domain/list/choices';
+import { useTranslation } from '../../../store/TranslationContext';
+import type { ListActions } from '../hooks/useListActions';
+import { DragHandle } from './DragHandle';
+import { EntrySummary } from './EntrySummary';
+
+interface EntryRowProps {
+  choice: Choice;
+  entryCount: number;
+  isDragging: boolean;
+  actions: ListActions;
+  onOpen(entryId: string): void;
+  /** Undefined hides the drag handle. */
+  onStartDrag: (() => void) | undefined;
+}
+
+export const EntryRow = memo(function EntryRow({
+  choice,
+  entryCount,
+  isDragging,
+  actions,
+  onOpen,
+  onStartDrag,
+}: EntryRowProps): ReactNode {
+  const { strings } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const { entry } = choice;
+  return (
+    <Column style={styles.row}>
+      <SwipeToDelete onDelete={() => actions.removeEntry(entry)} isEnabled={!isDragging}>
+        <Card
+          testID={`entry-${entry.schoolId}`}
+          padding="none"
+          gap="none"
+          isHighlighted={isDragging}
+          style={styles.card}
+        >
+          <RowPressable
+            onPress={() => onOpen(entry.id)}
+            accessibilityActions={[{ name: 'remove', label: strings.list.remove }]}
+            onAccessibilityAction={() => actions.removeEntry(entry)}
+            style={[
+              styles.content,
+              !isLargeText && styles.sideBySide,
+              onStartDrag && styles.besideHandle,
+            ]}
+          >
+            <Row alignTop>
+              <NumberBadge value={entry.position} />
+            </Row>
+            <Column gap="xs" fill={!isLargeText}>
+              <EntrySummary choice={choice} />
+            </Column>
+          </RowPressable>
+          {onStartDrag && (
+            <DragHandle
+              choice={choice}
+              entryCount={entryCount}
+              actions={actions}
+              onStartDrag={onStartDrag}
+            />
+          )}
+        </Card>
+      </SwipeToDelete>
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.md },
+  card: { flexDirection: 'row' },
+  content: { flex: 1, gap: SPACING.md, padding: SPACING.md },
+  sideBySide: { flexDirection: 'row' },
+  besideHandle: { paddingRight: 0 },
+});

@@ -1,0 +1,62 @@
+import compact from 'lodash-es/compact';
+import type { ReactNode } from 'react';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { Pill, type PillProps } from '../../../components/common/Pill';
+import { OPINION_ICONS, OPINION_TONES } from '../../../components/entries/opinionAppearance';
+import { Row } from '../../../components/layout/Flex';
+import { SchoolName } from './SchoolName';
+import { getStatusPill } from '../../../components/schools/statusPills';
+import type { Choice } from '../../../domain/list/choices';
+import { joinDetails } from '../../../i18n/descriptions';
+import { usePlan } from '../../../store/PlanContext';
+import { useTranslation } from '../../../store/TranslationContext';
+
+export function EntrySummary({ choice }: { choice: Choice }): ReactNode {
+  const { strings, formatMetric } = useTranslation();
+  const planningScore = usePlan()?.score ?? null;
+  const { entry, school, identity, tags } = choice;
+  const notePreview = entry.note.trim() || entry.familyNote.trim();
+  const pills = compact<PillProps>([
+    school
+      ? getStatusPill(school, planningScore, strings)
+      : { tone: 'caution', icon: 'alert-outline', label: strings.schoolFacts.noLongerListed },
+    entry.familyOpinion !== 'none' && {
+      tone: OPINION_TONES[entry.familyOpinion],
+      icon: OPINION_ICONS[entry.familyOpinion],
+      label: `${strings.list.familyFilter}: ${strings.list.opinions[entry.familyOpinion]}`,
+    },
+  ]);
+
+  return (
+    <>
+      <SchoolName school={identity} />
+      {school?.admission === 'central_exam' && (
+        <AppText variant="captionStrong" tabular>
+          {joinDetails([
+            formatMetric('baseScore', school.baseScore),
+            formatMetric('percentile', school.percentile),
+          ])}
+        </AppText>
+      )}
+      {pills.length + tags.length > 0 && (
+        <Row wrap gap="xs">
+          {pills.map(pill => (
+            <Pill key={pill.label} {...pill} />
+          ))}
+          {tags.map(tag => (
+            <Pill key={tag.id} tone="neutral" dotColor={tag.color} label={tag.name} />
+          ))}
+        </Row>
+      )}
+      {notePreview !== '' && (
+        <Row gap="xs">
+          <Icon name="note-text-outline" size="small" />
+          <AppText variant="caption" color="muted" numberOfLines={1} fill>
+            {notePreview}
+          </AppText>
+        </Row>
+      )}
+    </>
+  );
+}

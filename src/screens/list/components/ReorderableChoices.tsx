@@ -1,0 +1,82 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItem,
+} from 'react-native-draggable-flatlist';
+import { useScrollContentStyle } from '../../../components/layout/useScrollContentStyle';
+import type { Choice } from '../../../domain/list/choices';
+import { MAX_ENTRY_COUNT } from '../../../domain/list/types';
+import type { ListActions } from '../hooks/useListActions';
+import { EntryRow } from './EntryRow';
+
+const DRAG_ACTIVATION_DISTANCE = 10;
+const DROP_SPRING = { mass: 0.2, damping: 20, stiffness: 500, energyThreshold: 1e-4 };
+
+interface ReorderableChoicesProps {
+  choices: Choice[];
+  /** Must be false unless `choices` is the whole list, because a drop index is used as a position. */
+  canReorder: boolean;
+  actions: ListActions;
+  onOpenEntry(entryId: string): void;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+export function ReorderableChoices({
+  choices,
+  canReorder,
+  actions,
+  onOpenEntry,
+  header,
+  emptyState,
+}: ReorderableChoicesProps): ReactNode {
+  const contentStyle = useScrollContentStyle();
+  // Shown from the drop until the write settles, so that the row does not jump back meanwhile.
+  const [droppedOrder, setDroppedOrder] = useState<Choice[] | null>(null);
+
+  async function storeDrop({ data, from, to }: DragEndParams<Choice>): Promise<void> {
+    const movedChoice = data[to];
+    if (movedChoice && from !== to) {
+      setDroppedOrder(data);
+      await actions.moveEntry(movedChoice.entry, to + 1);
+      setDroppedOrder(null);
+    }
+  }
+
+  const renderChoice = useCallback<RenderItem<Choice>>(
+    ({ item, drag, isActive }) => (
+      <EntryRow
+        choice={item}
+        entryCount={choices.length}
+        isDragging={isActive}
+        actions={actions}
+        onOpen={onOpenEntry}
+        onStartDrag={canReorder ? drag : undefined}
+      />
+    ),
+    [actions, canReorder, choices.length, onOpenEntry],
+  );
+
+  const list = (
+    <DraggableFlatList
+      data={droppedOrder ?? choices}
+      keyExtractor={choice => choice.entry.id}
+      renderItem={renderChoice}
+      onDragEnd={storeDrop}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DROP_SPRING}
+      initialNumToRender={MAX_ENTRY_COUNT}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      containerStyle={styles.container}
+      contentContainerStyle={contentStyle}
+    />
+  );
+  // On the web the library measures rows without its own scroll offset, so a parent has to scroll.
+  return Platform.OS === 'web' ? <ScrollView>{list}</ScrollView> : list;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
