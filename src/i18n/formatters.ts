@@ -9,6 +9,7 @@ export type Language = 'tr' | 'en';
 export const MISSING_VALUE = '—';
 const MIN_DISPLAYED_PERCENTILE = 0.01;
 const MAX_DISPLAYED_PERCENTILE = 99;
+const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
 
 export interface Formatters {
   formatInteger(value: number | null): string;
@@ -87,7 +88,7 @@ function createFormatters(locale: string, addPercentSign: (text: string) => stri
     formatBand: band => (band ? formatBand(band) : MISSING_VALUE),
     formatRange: ({ metric, min, max }) =>
       addUnit(metric, `${exactFormat.format(min)}–${exactFormat.format(max)}`),
-    formatPercentage: value => addPercentSign(exactFormat.format(value)),
+    formatPercentage: value => addPercentSign(value.toLocaleString(locale, ONE_DECIMAL)),
     formatTimestamp: timestamp => localDateFormat.format(new Date(timestamp)),
     // A date-time without an offset is parsed as local time, so the day does not shift.
     formatIsoDate: isoDate => localDateFormat.format(new Date(`${isoDate}T12:00:00`)),

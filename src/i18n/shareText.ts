@@ -70,7 +70,7 @@ export function createShareText(request: ShareRequest): string {
     const items = filterByAdmission(choices, admission).map((choice, index) =>
       formatChoice(choice, index + 1, request),
     );
-    return items.length > 0 && [share.groups[admission], ...items].join('\n');
+    return items.length > 0 && [share.groups[admission], ...items].join('\n\n');
   });
   return compact([share.heading, score, ...groups, share.footer]).join('\n\n');
 }

@@ -14,7 +14,7 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <View style={styles.row}>
       {figures.map(({ label, value }) => (
-        <View key={label}>
+        <View key={label} style={styles.figure}>
           <AppText variant="cardTitle" tabular>
             {value}
           </AppText>
@@ -56,6 +56,7 @@ export function HeroFigureRow({ figures }: { figures: Figure[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
+  figure: { flexGrow: 1, minWidth: '27%' },
   heroFigure: { flexGrow: 1, flexShrink: 1 },
   divider: { borderLeftWidth: 1, paddingLeft: SPACING.md },
 });

@@ -92,6 +92,7 @@ export function Sheet({
         enablePanDownToClose
         enableContentPanningGesture={false}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         animationConfigs={SLIDE_TIMING}
         handleComponent={SheetHandleBar}
         backgroundComponent={SheetBackground}

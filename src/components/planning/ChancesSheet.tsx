@@ -1,4 +1,3 @@
-import round from 'lodash-es/round';
 import type { ReactNode } from 'react';
 import { CHANCES } from '../../domain/planning/chance';
 import { findChanceRecord } from '../../domain/planning/plan';
@@ -38,7 +37,7 @@ export function ChancesSheet({ onClose }: { onClose(): void }): ReactNode {
                 {record && (
                   <AppText variant="caption" color="muted" shrink>
                     <AppText variant="cardTitle">
-                      {formatPercentage(round(record.successRates[chance], 1))}
+                      {formatPercentage(record.successRates[chance])}
                     </AppText>{' '}
                     {planning.successRate}
                   </AppText>

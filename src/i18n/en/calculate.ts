@@ -17,10 +17,12 @@ export const calculate: Strings['calculate'] = {
   answerErrors: {
     notWholeNumber: () => 'Enter a whole number.',
     negative: () => 'An answer count can’t be negative.',
-    tooManyAnswers: count => `Correct and wrong add up to more than ${count} questions.`,
+    tooManyAnswers: count => `Correct + wrong can be at most ${count}.`,
   },
   cleared: 'Answers cleared',
   estimatedScore: 'Estimated score',
+  enterAnswers: 'Enter your answers to see an estimate.',
+  enterOrLoadAnswers: 'Type new answers, or tap a saved set.',
   weightedNet: 'Weighted net',
   percentileBand: 'Percentile band',
   rowsNeedFixing: 'The red rows need fixing before you save.',

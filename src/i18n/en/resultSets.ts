@@ -2,7 +2,7 @@ import type { Strings } from '../tr';
 
 export const resultSets: Strings['resultSets'] = {
   title: 'Saved sets',
-  empty: 'Enter your answers to see an estimate.',
+  empty: 'The sets that you save appear here.',
   saveAction: 'Save as result set',
   saveEditedAction: 'Update or save as new',
   saveModeLabel: 'How to save',

@@ -16,10 +16,12 @@ export const calculate = {
   answerErrors: {
     notWholeNumber: () => 'Yalnızca tam sayı yaz.',
     negative: () => 'Cevap sayısı eksi olamaz.',
-    tooManyAnswers: (count: number) => `Doğru ve yanlışların toplamı en fazla ${count} olabilir.`,
+    tooManyAnswers: (count: number) => `Doğru + yanlış en fazla ${count} olabilir.`,
   },
   cleared: 'Cevaplar temizlendi',
   estimatedScore: 'Tahmini puan',
+  enterAnswers: 'Tahmini puanını görmek için cevaplarını gir.',
+  enterOrLoadAnswers: 'Cevaplarını gir ya da kayıtlı bir sonuca dokun.',
   weightedNet: 'Ağırlıklı net',
   percentileBand: 'Yüzdelik dilim aralığı',
   rowsNeedFixing: 'Kaydetmek için kırmızı satırları düzelt.',

@@ -1,6 +1,6 @@
 export const resultSets = {
   title: 'Kayıtlı sonuçlar',
-  empty: 'Tahmini puanını görmek için cevaplarını gir.',
+  empty: 'Kaydettiğin sonuçlar burada görünür.',
   saveAction: 'Sonucu kaydet',
   saveEditedAction: 'Güncelle ya da yeni kaydet',
   saveModeLabel: 'Kayıt biçimi',

@@ -60,12 +60,13 @@ export const AnswerRow = memo(function AnswerRow({
         value={texts[kind]}
         onChangeText={text => onChangeText(subject, kind, text)}
         hasError={error !== null}
+        placeholder="0"
         inputMode="numeric"
         selectTextOnFocus
         returnKeyType={nextInputRef ? 'next' : 'done'}
         submitBehavior={nextInputRef ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => nextInputRef?.current?.focus()}
-        style={[styles.input, inputColumn]}
+        style={[styles.input, texts[kind] !== '' && styles.filledInput, inputColumn]}
       />
     );
   }
@@ -106,7 +107,7 @@ const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 0,
-    fontFamily: FONT_FAMILIES.bold,
     textAlign: 'center',
   },
+  filledInput: { fontFamily: FONT_FAMILIES.bold },
 });

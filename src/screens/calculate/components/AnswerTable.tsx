@@ -21,7 +21,11 @@ export function AnswerTable({ calculator }: { calculator: Calculator }): ReactNo
   );
   const { form, nets, errors, isBlank } = calculator;
   const clearButton = !isBlank && (
-    <TextButton label={strings.common.clear} onPress={calculator.clearForm} />
+    <TextButton
+      label={strings.common.clear}
+      trailingIcon="backspace-outline"
+      onPress={calculator.clearForm}
+    />
   );
 
   return (

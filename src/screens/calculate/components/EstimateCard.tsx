@@ -17,6 +17,7 @@ import { MISSING_VALUE } from '../../../i18n/formatters';
 import { useServices } from '../../../store/ServicesContext';
 import { useTheme } from '../../../store/ThemeContext';
 import { useTranslation } from '../../../store/TranslationContext';
+import { useStoredValue } from '../../../store/useStoredValue';
 import { ExamScalesSheet } from './ExamScalesSheet';
 
 interface EstimateCardProps {
@@ -29,6 +30,7 @@ export function EstimateCard({ answerSheet, hasErrors }: EstimateCardProps): Rea
   const { colors } = useTheme();
   const { strings, formatDecimal, formatBand } = useTranslation();
   const isLargeText = useIsLargeText();
+  const hasSavedSets = useStoredValue('resultSets').length > 0;
   const [year, setYear] = useState(catalog.meta.latestYear);
   const [openSheet, setOpenSheet] = useState<'year' | 'examScales' | null>(null);
 
@@ -66,15 +68,21 @@ export function EstimateCard({ answerSheet, hasErrors }: EstimateCardProps): Rea
           <Icon name="chevron-down" size="medium" color="onHero" />
         </RowPressable>
       </Row>
-      <HeroFigureRow
-        figures={[
-          {
-            label: calculate.weightedNet,
-            value: formatDecimal(estimate && estimate.totalWeightedNet),
-          },
-          { label: calculate.percentileBand, value: formatBand(band) },
-        ]}
-      />
+      {answerSheet || hasErrors ? (
+        <HeroFigureRow
+          figures={[
+            {
+              label: calculate.weightedNet,
+              value: formatDecimal(estimate && estimate.totalWeightedNet),
+            },
+            { label: calculate.percentileBand, value: formatBand(band) },
+          ]}
+        />
+      ) : (
+        <AppText color="onHero">
+          {hasSavedSets ? calculate.enterOrLoadAnswers : calculate.enterAnswers}
+        </AppText>
+      )}
       {answerSheet && scale && (
         <RowPressable
           testID="exam-scale"

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { TableRow } from '../../../components/common/TableRow';
 import { Column, Row } from '../../../components/layout/Flex';
-import { RADII, SPACING } from '../../../constants/layout';
+import { SPACING } from '../../../constants/layout';
 import type { School } from '../../../domain/dataset/types';
 
 export interface ComparisonRow {
@@ -28,8 +28,8 @@ export function ComparisonCard({
   hasFigures,
 }: ComparisonCardProps): ReactNode {
   return (
-    <Card padding="none" gap="none" style={styles.card}>
-      <AppText variant="cardTitle" role="heading" style={[styles.inset, styles.title]}>
+    <Card padding="none" gap="none">
+      <AppText variant="cardTitle" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
       {rows.map(({ label, values }) => (
@@ -38,7 +38,7 @@ export function ComparisonCard({
           aria-label={`${title}, ${label}. ${schools.map((school, index) => `${school.name}: ${values[index]}`).join('; ')}`}
         >
           <Column fill gap="xxs">
-            <AppText variant="small" color="muted" style={styles.inset}>
+            <AppText variant="small" color="muted" align="center">
               {label}
             </AppText>
             <Row gap="xs" alignTop>
@@ -47,8 +47,8 @@ export function ComparisonCard({
                   key={school.id}
                   variant={hasFigures ? 'bodyStrong' : 'smallStrong'}
                   tabular={hasFigures}
+                  align="center"
                   fill
-                  style={styles.inset}
                 >
                   {values[index]}
                 </AppText>
@@ -62,7 +62,5 @@ export function ComparisonCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.control },
   title: { paddingVertical: SPACING.sm },
-  inset: { paddingLeft: 6 },
 });

@@ -16,7 +16,7 @@ export function FilterBar({ search }: { search: SchoolSearch }): ReactNode {
   // These groups keep a chip in the bar while they are off. The others are reached through More.
   const placeholderLabels: Partial<Record<FilterGroup, string>> = {
     cities: strings.schoolFacts.labels.city,
-    districts: strings.schoolFacts.labels.district,
+    districts: chipsByGroup.cities.length > 0 ? strings.schoolFacts.labels.district : undefined,
     types: strings.search.shortLabels.type,
     range: strings.search.shortLabels.range,
   };

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xxs,
     paddingVertical: TOUCH_PADDING,
-    marginVertical: -TOUCH_PADDING,
+    marginTop: -TOUCH_PADDING,
+    marginBottom: -SPACING.sm,
   },
 });

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { TextButton } from '../../../components/common/TextButton';
-import { Row } from '../../../components/layout/Flex';
 import { SPACING } from '../../../constants/layout';
 import { EMPTY_FILTERS } from '../../../domain/search/filters';
 import { useServices } from '../../../store/ServicesContext';
@@ -19,7 +18,7 @@ export function ResultSummary({ search }: { search: SchoolSearch }): ReactNode {
   const { key, direction } = search.sort;
   const sortLabel = getSortKeyLabel(key, strings);
   return (
-    <Row wrap gap="none" style={styles.summary}>
+    <View style={styles.summary}>
       <View style={styles.count}>
         <AppText testID="result-count" variant="captionStrong" aria-live="polite">
           {strings.search.resultCount(search.schools.length)}
@@ -38,11 +37,11 @@ export function ResultSummary({ search }: { search: SchoolSearch }): ReactNode {
         onPress={() => setIsSortOpen(true)}
       />
       {isSortOpen && <SortSheet search={search} onClose={() => setIsSortOpen(false)} />}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { columnGap: SPACING.lg },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
   count: { flexGrow: 1 },
 });

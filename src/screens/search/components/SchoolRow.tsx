@@ -68,6 +68,11 @@ export const SchoolRow = memo(function SchoolRow({
           {statusPill && <Pill {...statusPill} />}
         </Row>
         <Hint>{joinDetails(details)}</Hint>
+        {isCompared && (
+          <Row>
+            <Pill tone="primary" icon="compare-horizontal" label={strings.compare.inComparison} />
+          </Row>
+        )}
         <View style={styles.figures}>
           <FigureRow figures={getLatestFigures(school, translation)} />
         </View>
@@ -80,11 +85,6 @@ export const SchoolRow = memo(function SchoolRow({
           onPress={actions.addToList}
         />
       </View>
-      {isCompared && (
-        <View style={styles.comparisonBadge}>
-          <Pill tone="primary" icon="compare-horizontal" label={strings.compare.inComparison} />
-        </View>
-      )}
     </Card>
   );
 });
@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   content: { gap: SPACING.xxs, padding: SPACING.md, paddingLeft: SPACING.lg },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingTop: SPACING.xxs },
-  figures: { marginTop: SPACING.sm, marginRight: MIN_TOUCH_SIZE },
+  figures: { marginTop: SPACING.sm + SPACING.xxs, marginRight: MIN_TOUCH_SIZE },
   addButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
-  comparisonBadge: { position: 'absolute', top: -SPACING.md, left: SPACING.sm },
 });
