@@ -1,0 +1,27 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { TRANSLATIONS } from '../../../src/i18n/translations';
+import { AppDriver } from './AppDriver';
+
+/** Provides `app`, and fails a test that logs an error or requests anything outside the preview. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page, context, baseURL, locale }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+    await context.route(
+      url => url.origin !== baseURL,
+      route => {
+        errors.push(`External request: url=${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    await runTest(
+      new AppDriver(page, TRANSLATIONS[locale?.startsWith('tr') ? 'tr' : 'en'].strings),
+    );
+
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
