@@ -1,14 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 import type { Strings } from '../../../src/i18n/tr';
 import {
+  createEntries,
   getSchool,
   REFERENCE_ANSWERS,
   serializeDocuments,
   splitAnswers,
 } from '../../support/records';
-import { pressPointer } from './gestures';
+import { dragBy, getCenter, pressPointer, type PointerType } from './gestures';
 
 type Documents = Parameters<typeof serializeDocuments>[0];
+type OptionRole = 'radio' | 'checkbox' | 'switch';
+type Tab = 'calculate' | 'search' | 'list' | 'settings';
 
 /** Operates the preview as a user does. */
 export class AppDriver {
@@ -30,6 +33,16 @@ export class AppDriver {
     await expect(this.page.getByTestId('estimate')).toBeVisible();
   }
 
+  async launchOnTab(tab: Tab, documents: Documents = {}) {
+    await this.launch(documents);
+    await this.openTab(tab);
+  }
+
+  /** Opens My List with an entry for each of `schoolIds`. */
+  async launchWithList(schoolIds: string[], documents: Documents = {}) {
+    await this.launchOnTab('list', { listEntries: createEntries(schoolIds), ...documents });
+  }
+
   async restart() {
     await this.page.reload();
   }
@@ -43,12 +56,24 @@ export class AppDriver {
     });
   }
 
+  readStorage() {
+    return this.page.evaluate((): Record<string, string> => ({ ...localStorage }));
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
   }
 
   getText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getField(label: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  getOption(role: OptionRole, name: string | RegExp) {
+    return this.page.getByRole(role, { name, exact: true });
   }
 
   /** The topmost sheet or dialog. */
@@ -60,11 +85,24 @@ export class AppDriver {
     await this.getButton(name).tap();
   }
 
-  async tapOption(role: 'radio' | 'checkbox' | 'switch', name: string | RegExp) {
-    await this.page.getByRole(role, { name, exact: true }).tap();
+  async tapOption(role: OptionRole, name: string | RegExp) {
+    await this.getOption(role, name).tap();
   }
 
-  async openTab(tab: 'calculate' | 'search' | 'list' | 'settings') {
+  /** Taps a button of the only open sheet or dialog, and waits until it has closed. */
+  async closeDialog(buttonName: string | RegExp = this.strings.common.close) {
+    await this.getDialog().getByRole('button', { name: buttonName, exact: true }).tap();
+    await expect(this.getDialog()).toBeHidden();
+  }
+
+  /** Opens a single-choice picker and selects `optionName`, which closes it. */
+  async pickOption(buttonName: string | RegExp, optionName: string) {
+    await this.tapButton(buttonName);
+    await this.tapOption('radio', optionName);
+    await expect(this.getDialog()).toBeHidden();
+  }
+
+  async openTab(tab: Tab) {
     await this.page.getByTestId(`tab-${tab}`).tap();
   }
 
@@ -119,6 +157,17 @@ export class AppDriver {
   async openEntry(schoolId: string) {
     await this.openTab('list');
     await this.getEntry(schoolId).tap();
+  }
+
+  getDragHandle(schoolId: string) {
+    return this.getEntry(schoolId).getByRole('button', { name: this.strings.list.reorder('') });
+  }
+
+  /** Drags an entry by its handle to the position of another. */
+  async dragEntry(schoolId: string, targetSchoolId: string, pointerType?: PointerType) {
+    const source = await getCenter(this.getEntry(schoolId));
+    const target = await getCenter(this.getEntry(targetSchoolId));
+    await dragBy(this.getDragHandle(schoolId), { x: 0, y: target.y - source.y }, pointerType);
   }
 
   /** The school ids of the mounted rows or columns, in document order. */
