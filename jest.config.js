@@ -1,12 +1,29 @@
+/** Published with Flow types, or with `jest.mock` calls that Babel hoists. */
+const BABEL_PACKAGES = ['react-native', '@react-native'];
+
+/** Published as ES modules. With a cold cache, Babel takes most of the run to convert them. */
 const ESM_PACKAGES = [
-  'react-native.*',
-  '@react-native.*',
+  '@react-native-async-storage',
+  '@react-native-vector-icons',
   '@react-navigation',
-  '@gorhom',
   'lodash-es',
+  'react-native-keyboard-controller',
+  'react-native-reanimated',
+  'react-native-toast-message',
+  'react-native-worklets',
   'standard-navigation',
 ];
-const transformIgnorePatterns = [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`];
+
+const transformOptions = {
+  transform: {
+    [`node_modules/(${ESM_PACKAGES.join('|')})/.+\\.js$`]:
+      '<rootDir>/test/support/esbuildTransformer.js',
+    '^.+\\.(js|ts|tsx)$': 'babel-jest',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${[...BABEL_PACKAGES, ...ESM_PACKAGES].join('|')})/)`,
+  ],
+};
 
 function createPlatformProject(platform) {
   return {
@@ -17,7 +34,7 @@ function createPlatformProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
-    transformIgnorePatterns,
+    ...transformOptions,
   };
 }
 
@@ -28,7 +45,7 @@ module.exports = {
       displayName: 'unit',
       setupFiles: ['<rootDir>/test/unit/setup.ts'],
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      transformIgnorePatterns,
+      ...transformOptions,
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
