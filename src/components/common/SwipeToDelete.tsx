@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -17,13 +17,15 @@ interface SwipeToDeleteProps {
   /** Resolves to false if the row was not deleted, which slides it back. */
   onDelete(): Promise<boolean>;
   isEnabled?: boolean;
+  /** The row must ignore presses while `isSwiping`, because a mouse swipe ends with a click. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 export function SwipeToDelete({
   onDelete,
   isEnabled = true,
   children,
-}: PropsWithChildren<SwipeToDeleteProps>): ReactNode {
+}: SwipeToDeleteProps): ReactNode {
   const { colors } = useTheme();
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
@@ -64,7 +66,7 @@ export function SwipeToDelete({
             <Icon name="trash-can-outline" color="negative" />
           </View>
         )}
-        <Animated.View style={[rowStyle, isSwiping && styles.swipingRow]}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -77,5 +79,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xl,
     borderRadius: RADII.card,
   },
-  swipingRow: { pointerEvents: 'none' },
 });

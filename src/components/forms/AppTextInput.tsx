@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../constants/layout';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useTheme } from '../../store/ThemeContext';
+import { useTranslation } from '../../store/TranslationContext';
 
 export interface AppTextInputProps extends TextInputProps {
   label: string;
@@ -19,6 +20,7 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const { common } = useTranslation().strings;
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.line;
   const inputColors = {
@@ -26,14 +28,21 @@ export function AppTextInput({
     backgroundColor: colors.background,
     borderColor: hasError ? colors.negative : validBorderColor,
   };
+  // An iOS number pad has no return key, so React Native puts this label in a toolbar above it.
+  const isNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'decimal';
+  const returnKeyLabel = inputProps.returnKeyType === 'next' ? common.next : common.done;
+  const toolbarLabel = isNumberPad ? returnKeyLabel : undefined;
+
   return (
     <TextInput
+      // The toolbar is built once per native view.
+      key={toolbarLabel}
+      inputAccessoryViewButtonLabel={toolbarLabel}
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
       autoComplete="off"
-      // iOS number pads have no return key. With a returnKeyType, React Native adds a toolbar with one.
       returnKeyType={inputProps.multiline ? 'default' : 'done'}
       {...inputProps}
       onFocus={event => {

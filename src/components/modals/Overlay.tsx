@@ -39,6 +39,8 @@ export function Overlay({
         role="dialog"
         aria-label={title}
         aria-modal={isTopmost}
+        accessibilityViewIsModal={isTopmost}
+        collapsable={false}
         aria-hidden={!isTopmost}
         onAccessibilityEscape={onRequestClose}
         style={[StyleSheet.absoluteFill, styles.overlay]}

@@ -1,5 +1,4 @@
 import range from 'lodash-es/range';
-import rangeRight from 'lodash-es/rangeRight';
 import { getItemsAt } from '../../utils/arrays';
 import type { Dataset, School } from '../dataset/types';
 import { hasOptionalFactFilter, type SearchFilters, type SearchSort } from './filters';
@@ -25,7 +24,7 @@ function getSortedIndexes(
   { key, direction }: SearchSort,
 ): number[] {
   if (key === 'name') {
-    return direction === 'ascending' ? range(schools.length) : rangeRight(schools.length);
+    return direction === 'ascending' ? range(schools.length) : range(schools.length - 1, -1, -1);
   }
   return sortOrders[key][direction];
 }

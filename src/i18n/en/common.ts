@@ -6,6 +6,7 @@ export const common: Strings['common'] = {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  next: 'Next',
   save: 'Save',
   delete: 'Delete',
   clear: 'Clear',

@@ -4,6 +4,7 @@ export const common = {
   close: 'Kapat',
   cancel: 'Vazgeç',
   done: 'Tamam',
+  next: 'Sonraki',
   save: 'Kaydet',
   delete: 'Sil',
   clear: 'Temizle',

@@ -47,34 +47,36 @@ export function SavedSetRow({
 
   return (
     <SwipeToDelete onDelete={onDelete}>
-      <Card padding="none" gap="none" isHighlighted={set.isActive} style={styles.card}>
-        <IconButton
-          role="radio"
-          aria-checked={set.isActive}
-          icon={set.isActive ? 'star' : 'star-outline'}
-          color={set.isActive ? 'star' : 'muted'}
-          label={resultSets.activateLabel(set.label)}
-          onPress={onActivate}
-        />
-        <RowPressable onPress={() => onPress()} style={styles.content}>
-          <Row>
-            <LabeledFigure
-              figure={formatDecimal(set.kind === 'official' ? set.score : set.estimatedScore)}
-            >
-              <AppText variant="cardTitle">{set.label}</AppText>
-            </LabeledFigure>
-          </Row>
-          <Hint>{details}</Hint>
-          {hasOtherPlanningScore && (
-            <Hint>{`${strings.planning.title}: ${describePlanningScore(plan, translation)}`}</Hint>
-          )}
-        </RowPressable>
-        <IconButton
-          icon="dots-vertical"
-          label={resultSets.menuLabel(set.label)}
-          onPress={onOpenMenu}
-        />
-      </Card>
+      {isSwiping => (
+        <Card padding="none" gap="none" isHighlighted={set.isActive} style={styles.card}>
+          <IconButton
+            role="radio"
+            aria-checked={set.isActive}
+            icon={set.isActive ? 'star' : 'star-outline'}
+            color={set.isActive ? 'star' : 'muted'}
+            label={resultSets.activateLabel(set.label)}
+            onPress={onActivate}
+          />
+          <RowPressable disabled={isSwiping} onPress={() => onPress()} style={styles.content}>
+            <Row>
+              <LabeledFigure
+                figure={formatDecimal(set.kind === 'official' ? set.score : set.estimatedScore)}
+              >
+                <AppText variant="cardTitle">{set.label}</AppText>
+              </LabeledFigure>
+            </Row>
+            <Hint>{details}</Hint>
+            {hasOtherPlanningScore && (
+              <Hint>{`${strings.planning.title}: ${describePlanningScore(plan, translation)}`}</Hint>
+            )}
+          </RowPressable>
+          <IconButton
+            icon="dots-vertical"
+            label={resultSets.menuLabel(set.label)}
+            onPress={onOpenMenu}
+          />
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

@@ -37,39 +37,42 @@ export const EntryRow = memo(function EntryRow({
   return (
     <Column style={styles.row}>
       <SwipeToDelete onDelete={() => actions.removeEntry(entry)} isEnabled={!isDragging}>
-        <Card
-          testID={`entry-${entry.schoolId}`}
-          padding="none"
-          gap="none"
-          isHighlighted={isDragging}
-          style={styles.card}
-        >
-          <RowPressable
-            onPress={() => onOpen(entry.id)}
-            accessibilityActions={[{ name: 'remove', label: strings.list.remove }]}
-            onAccessibilityAction={() => actions.removeEntry(entry)}
-            style={[
-              styles.content,
-              !isLargeText && styles.sideBySide,
-              onStartDrag && styles.besideHandle,
-            ]}
+        {isSwiping => (
+          <Card
+            testID={`entry-${entry.schoolId}`}
+            padding="none"
+            gap="none"
+            isHighlighted={isDragging}
+            style={styles.card}
           >
-            <Row alignTop>
-              <NumberBadge value={entry.position} />
-            </Row>
-            <Column gap="xs" fill={!isLargeText}>
-              <EntrySummary choice={choice} />
-            </Column>
-          </RowPressable>
-          {onStartDrag && (
-            <DragHandle
-              choice={choice}
-              entryCount={entryCount}
-              actions={actions}
-              onStartDrag={onStartDrag}
-            />
-          )}
-        </Card>
+            <RowPressable
+              disabled={isSwiping}
+              onPress={() => onOpen(entry.id)}
+              accessibilityActions={[{ name: 'remove', label: strings.list.remove }]}
+              onAccessibilityAction={() => actions.removeEntry(entry)}
+              style={[
+                styles.content,
+                !isLargeText && styles.sideBySide,
+                onStartDrag && styles.besideHandle,
+              ]}
+            >
+              <Row alignTop>
+                <NumberBadge value={entry.position} />
+              </Row>
+              <Column gap="xs" fill={!isLargeText}>
+                <EntrySummary choice={choice} />
+              </Column>
+            </RowPressable>
+            {onStartDrag && (
+              <DragHandle
+                choice={choice}
+                entryCount={entryCount}
+                actions={actions}
+                onStartDrag={onStartDrag}
+              />
+            )}
+          </Card>
+        )}
       </SwipeToDelete>
     </Column>
   );
