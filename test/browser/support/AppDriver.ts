@@ -1,5 +1,4 @@
-import { expect, type Page } from '@playwright/test';
-import type { Strings } from '../../../src/i18n/tr';
+import { expect } from '@playwright/test';
 import {
   createEntries,
   getSchool,
@@ -7,22 +6,14 @@ import {
   serializeDocuments,
   splitAnswers,
 } from '../../support/records';
+import { ControlDriver } from './ControlDriver';
 import { dragBy, getCenter, pressPointer, type PointerType } from './gestures';
 
 type Documents = Parameters<typeof serializeDocuments>[0];
-type OptionRole = 'radio' | 'checkbox' | 'switch';
 type Tab = 'calculate' | 'search' | 'list' | 'settings';
 
 /** Operates the preview as a user does. */
-export class AppDriver {
-  readonly page: Page;
-  readonly strings: Strings;
-
-  constructor(page: Page, strings: Strings) {
-    this.page = page;
-    this.strings = strings;
-  }
-
+export class AppDriver extends ControlDriver {
   async launch(documents: Documents = {}, path = '/') {
     await this.page.goto('/favicon.svg');
     await this.page.evaluate(
@@ -43,6 +34,11 @@ export class AppDriver {
     await this.launchOnTab('list', { listEntries: createEntries(schoolIds), ...documents });
   }
 
+  async launchOnSchool(schoolId: string, documents: Documents = {}) {
+    await this.launch(documents);
+    await this.openSchool(schoolId);
+  }
+
   async restart() {
     await this.page.reload();
   }
@@ -58,48 +54,6 @@ export class AppDriver {
 
   readStorage() {
     return this.page.evaluate((): Record<string, string> => ({ ...localStorage }));
-  }
-
-  getButton(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  getText(text: string | RegExp) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
-  }
-
-  getField(label: string) {
-    return this.page.getByRole('textbox', { name: label, exact: true });
-  }
-
-  getOption(role: OptionRole, name: string | RegExp) {
-    return this.page.getByRole(role, { name, exact: true });
-  }
-
-  /** The topmost sheet or dialog. */
-  getDialog() {
-    return this.page.getByRole('dialog');
-  }
-
-  async tapButton(name: string | RegExp) {
-    await this.getButton(name).tap();
-  }
-
-  async tapOption(role: OptionRole, name: string | RegExp) {
-    await this.getOption(role, name).tap();
-  }
-
-  /** Taps a button of the only open sheet or dialog, and waits until it has closed. */
-  async closeDialog(buttonName: string | RegExp = this.strings.common.close) {
-    await this.getDialog().getByRole('button', { name: buttonName, exact: true }).tap();
-    await expect(this.getDialog()).toBeHidden();
-  }
-
-  /** Opens a single-choice picker and selects `optionName`, which closes it. */
-  async pickOption(buttonName: string | RegExp, optionName: string) {
-    await this.tapButton(buttonName);
-    await this.tapOption('radio', optionName);
-    await expect(this.getDialog()).toBeHidden();
   }
 
   async openTab(tab: Tab) {
@@ -120,6 +74,33 @@ export class AppDriver {
     await expect(this.getDialog()).toBeHidden();
   }
 
+  getSavedSet(label: string) {
+    return this.page.getByRole('button').filter({ has: this.getText(label) });
+  }
+
+  /** The star of a saved set, which is checked while the set is active. */
+  getSetStar(label: string) {
+    return this.getOption('radio', this.strings.resultSets.activateLabel(label));
+  }
+
+  getResultCount() {
+    return this.page.getByTestId('result-count');
+  }
+
+  getRemoveFilterButton(label: string) {
+    return this.getButton(this.strings.search.removeFilter(label));
+  }
+
+  /** Searches the open picker for `query` and toggles `optionName`. */
+  async togglePickerOption(query: string, optionName: string) {
+    await this.getField(this.strings.common.searchOptions).fill(query);
+    await this.tapOption('checkbox', optionName);
+  }
+
+  getSchoolRow(schoolId: string) {
+    return this.page.getByTestId(`school-${schoolId}`);
+  }
+
   /** Clears the filters, searches for the school by name, and returns its row. */
   async findSchool(schoolId: string) {
     const { name, district, cityName } = getSchool(schoolId);
@@ -127,21 +108,28 @@ export class AppDriver {
     await this.page.getByTestId('search-text').fill(name);
     await this.tapButton(this.strings.search.clearAll);
     await this.page.getByTestId('search-text').fill(`${name} ${district} ${cityName}`);
-    return this.page.getByTestId(`school-${schoolId}`);
+    return this.getSchoolRow(schoolId);
   }
 
   async openSchool(schoolId: string) {
     await (await this.findSchool(schoolId)).tap();
   }
 
-  /** Long-presses each school in Search until the app has accepted or refused it. */
-  async selectForComparison(schoolIds: string[]) {
+  /** Long-presses each school in the current results until the app has accepted or refused it. */
+  async longPressSchools(schoolIds: string[]) {
     for (const schoolId of schoolIds) {
-      const row = await this.findSchool(schoolId);
+      const row = this.getSchoolRow(schoolId);
       const pointer = await pressPointer(row);
       const refusal = this.getText(this.strings.errors.violations.comparisonLimit);
       await expect(row.getByText(this.strings.compare.inComparison).or(refusal)).toBeVisible();
       await pointer.release();
+    }
+  }
+
+  async selectForComparison(schoolIds: string[]) {
+    for (const schoolId of schoolIds) {
+      await this.findSchool(schoolId);
+      await this.longPressSchools([schoolId]);
     }
   }
 
@@ -159,6 +147,13 @@ export class AppDriver {
     await this.getEntry(schoolId).tap();
   }
 
+  /** Adds a tag by name in the open entry editor. */
+  async addEntryTag(name: string) {
+    await this.tapButton(this.strings.tags.newTag);
+    await this.getField(this.strings.tags.name).fill(name);
+    await this.tapButton(this.strings.tags.add);
+  }
+
   getDragHandle(schoolId: string) {
     return this.getEntry(schoolId).getByRole('button', { name: this.strings.list.reorder('') });
   }
@@ -168,6 +163,12 @@ export class AppDriver {
     const source = await getCenter(this.getEntry(schoolId));
     const target = await getCenter(this.getEntry(targetSchoolId));
     await dragBy(this.getDragHandle(schoolId), { x: 0, y: target.y - source.y }, pointerType);
+  }
+
+  async deleteAllData() {
+    await this.openTab('settings');
+    await this.page.getByTestId('wipe').tap();
+    await this.page.getByTestId('confirm-wipe').tap();
   }
 
   /** The school ids of the mounted rows or columns, in document order. */

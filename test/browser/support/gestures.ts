@@ -61,3 +61,11 @@ export async function dragBy(locator: Locator, offset: Point, pointerType?: Poin
 export function swipeLeft(locator: Locator, pointerType?: PointerType) {
   return dragBy(locator, { x: -150, y: 30 }, pointerType);
 }
+
+/** Taps twice without waiting for the app in between. */
+export async function doubleTap(locator: Locator) {
+  await locator.tap({ trial: true });
+  const { x, y } = await getCenter(locator);
+  const { touchscreen } = locator.page();
+  await Promise.all([touchscreen.tap(x, y), touchscreen.tap(x, y)]);
+}
