@@ -1,6 +1,6 @@
 import { getExamSchoolIds, SCHOOL_IDS } from '../support/records';
 import { expect, test } from './support/fixtures';
-import { dragBy } from './support/gestures';
+import { dragBy, swipeLeft } from './support/gestures';
 
 const { reach: first, target: second, safe: third } = SCHOOL_IDS;
 const FULL_LIST_IDS = getExamSchoolIds(20);
@@ -36,6 +36,15 @@ for (const pointerType of ['touch', 'mouse'] as const) {
       await app.dragEntry(third, second, pointerType);
 
       await expect.poll(() => app.getSchoolIds('entry')).toEqual([first, third, second]);
+    });
+
+    test('a swipe that starts on a handle leaves the list responsive', async ({ app }) => {
+      await app.launchWithList([first, second, third]);
+      await swipeLeft(app.getDragHandle(first), pointerType);
+
+      await app.getEntry(third).tap();
+
+      await expect(app.getDialog()).toBeVisible();
     });
   });
 }
