@@ -1,5 +1,9 @@
-/** Published with Flow types, or with `jest.mock` calls that Babel hoists. */
-const BABEL_PACKAGES = ['react-native', '@react-native'];
+/** Published as Flow or TypeScript source. */
+const BABEL_DIRECTORIES = [
+  'react-native',
+  '@react-native',
+  'react-native-gesture-handler/lib/commonjs/specs',
+];
 
 /** Published as ES modules. With a cold cache, Babel takes most of the run to convert them. */
 const ESM_PACKAGES = [
@@ -21,7 +25,7 @@ const transformOptions = {
     '^.+\\.(js|ts|tsx)$': 'babel-jest',
   },
   transformIgnorePatterns: [
-    `node_modules/(?!(${[...BABEL_PACKAGES, ...ESM_PACKAGES].join('|')})/)`,
+    `node_modules/(?!(${[...BABEL_DIRECTORIES, ...ESM_PACKAGES].join('|')})/)`,
   ],
 };
 
@@ -39,6 +43,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // Jest's default is one worker on two cores. More than two repeat each other's transforms.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

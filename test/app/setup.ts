@@ -19,6 +19,9 @@ jest.mock(
 
 setUpTests();
 
+// React's development build captures a stack per element, which is slow at Jest's limit of 100.
+Error.stackTraceLimit = 10;
+
 /** Development-only warnings that react-native-draggable-flatlist 4.0.3 causes on every mount. */
 const DRAGGABLE_LIST_WARNING =
   /outdated JSX transform|InteractionManager has been deprecated|Dependencies should only be used/;
