@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { RADII, SPACING } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../store/ThemeContext';
 import { Icon } from './Icon';
 
@@ -11,6 +11,8 @@ import { Icon } from './Icon';
 const ACTIVATION_DISTANCE = 8;
 const MAX_VERTICAL_DRIFT = 14;
 const DELETE_DISTANCE = 90;
+/** Excludes the row's trailing control: a swipe from a drag handle would leave its drag unfinished. */
+const HIT_SLOP = { right: -(MIN_TOUCH_SIZE + SPACING.xs) };
 const SLIDE_TIMING = { duration: 160 };
 
 interface SwipeToDeleteProps {
@@ -44,6 +46,7 @@ export function SwipeToDelete({
 
   const pan = Gesture.Pan()
     .enabled(isEnabled)
+    .hitSlop(HIT_SLOP)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
     .onStart(() => scheduleOnRN(setIsSwiping, true))

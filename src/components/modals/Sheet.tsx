@@ -35,7 +35,7 @@ interface SheetProps {
 function SheetHandleBar(): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={styles.handle}>
+    <View testID="sheet-handle" style={styles.handle}>
       <View style={[styles.handleBar, { backgroundColor: colors.line }]} />
     </View>
   );
@@ -59,9 +59,20 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
-  const [isClosing, setIsClosing] = useState(false);
-  const sheetHandle = useMemo(() => ({ title, closeSheet: () => setIsClosing(true) }), [title]);
-  const finishClosing = useEffectEvent(onClose);
+  const [closeRequest, setCloseRequest] = useState<{ action?(): void } | null>(null);
+  const isClosing = closeRequest !== null;
+  const controls = useMemo(
+    () => ({
+      title,
+      closeSheet: () => setCloseRequest(request => request ?? {}),
+      closeSheetThen: (action: () => void) => setCloseRequest({ action }),
+    }),
+    [title],
+  );
+  const finishClosing = useEffectEvent(() => {
+    onClose();
+    closeRequest?.action?.();
+  });
 
   useEffect(() => {
     if (!isClosing) {
@@ -85,8 +96,8 @@ export function Sheet({
   };
 
   return (
-    <Overlay title={title} onRequestClose={sheetHandle.closeSheet}>
-      <Backdrop onPress={sheetHandle.closeSheet} isFadingOut={isClosing} />
+    <Overlay title={title} onRequestClose={controls.closeSheet}>
+      <Backdrop onPress={controls.closeSheet} isFadingOut={isClosing} />
       <BottomSheet
         ref={sheetRef}
         enablePanDownToClose
@@ -99,11 +110,11 @@ export function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        onClose={sheetHandle.closeSheet}
+        onClose={controls.closeSheet}
       >
         <BottomSheetView>
           <View testID="sheet-content" style={[contentStyle, isClosing && styles.closing]}>
-            <SheetContext value={sheetHandle}>{children}</SheetContext>
+            <SheetContext value={controls}>{children}</SheetContext>
           </View>
         </BottomSheetView>
       </BottomSheet>

@@ -8,6 +8,7 @@ export const search: Strings['search'] = {
   resultCount: count => formatCount(count, 'result'),
   figuresYear: year => `${year} figures`,
   showResults: count => `Show ${formatCount(count, 'result')}`,
+  showUncountedResults: 'Show the results',
   filtersTitle: 'Filters',
   more: 'More',
   clearAll: 'Clear all',

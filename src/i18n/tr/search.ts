@@ -9,6 +9,7 @@ export const search = {
   resultCount: (count: number) => `${formatInteger(count)} sonuç`,
   figuresYear: (year: number) => `${year} verileri`,
   showResults: (count: number) => `${formatInteger(count)} sonucu göster`,
+  showUncountedResults: 'Sonuçları göster',
   filtersTitle: 'Filtreler',
   more: 'Diğer',
   clearAll: 'Tümünü temizle',

@@ -38,12 +38,7 @@ export function ListScreen(): ReactNode {
       />
       {openChoice && (
         <Sheet title={openChoice.identity.name} onClose={() => setOpenEntryId(null)}>
-          <EntryForm
-            choice={openChoice}
-            entryCount={choices.length}
-            actions={actions}
-            onLeave={() => setOpenEntryId(null)}
-          />
+          <EntryForm choice={openChoice} entryCount={choices.length} actions={actions} />
         </Sheet>
       )}
     </Screen>

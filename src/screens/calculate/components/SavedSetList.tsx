@@ -27,7 +27,6 @@ export function SavedSetList({ sets, onOpen, offerUndo }: SavedSetListProps): Re
   const menuSet = sets.find(set => set.id === menuSetId);
 
   function deleteSet(set: ResultSet): Promise<boolean> {
-    setMenuSetId(null);
     return runAction(async () => {
       const deletion = await resultSetService.deleteSet(set.id);
       if (deletion) {

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/common/Button';
-import { SheetLayout } from '../../../components/modals/SheetLayout';
 import { Column } from '../../../components/layout/Flex';
+import { useSheet } from '../../../components/modals/SheetContext';
+import { SheetLayout } from '../../../components/modals/SheetLayout';
 import { StoredPlanningSource } from '../../../components/planning/StoredPlanningSource';
 import type { ResultSet } from '../../../domain/resultSets/types';
 import { useTranslation } from '../../../store/TranslationContext';
@@ -9,6 +10,7 @@ import { RenameSetForm } from './RenameSetForm';
 
 export function SetMenu({ set, onDelete }: { set: ResultSet; onDelete(): void }): ReactNode {
   const { strings } = useTranslation();
+  const { closeSheetThen } = useSheet();
   const [isRenaming, setIsRenaming] = useState(false);
   if (isRenaming) {
     return <RenameSetForm set={set} />;
@@ -27,7 +29,7 @@ export function SetMenu({ set, onDelete }: { set: ResultSet; onDelete(): void })
           icon="trash-can-outline"
           emphasis="destructive"
           label={strings.common.delete}
-          onPress={onDelete}
+          onPress={() => closeSheetThen(onDelete)}
         />
       </Column>
     </SheetLayout>

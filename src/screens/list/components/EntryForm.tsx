@@ -6,6 +6,7 @@ import { TextButton } from '../../../components/common/TextButton';
 import { EntryEditor } from '../../../components/entries/EntryEditor';
 import { Notice } from '../../../components/feedback/Notice';
 import { Column, Row } from '../../../components/layout/Flex';
+import { useSheet } from '../../../components/modals/SheetContext';
 import { SheetLayout } from '../../../components/modals/SheetLayout';
 import { useSheetSubmit } from '../../../components/modals/useSheetSubmit';
 import { useSchoolActions } from '../../../components/schools/useSchoolActions';
@@ -19,23 +20,16 @@ interface EntryFormProps {
   choice: Choice;
   entryCount: number;
   actions: ListActions;
-  /** Unmounts the sheet without its animation. */
-  onLeave(): void;
 }
 
-export function EntryForm({ choice, entryCount, actions, onLeave }: EntryFormProps): ReactNode {
+export function EntryForm({ choice, entryCount, actions }: EntryFormProps): ReactNode {
   const { noteDraftStore } = useServices();
   const { strings } = useTranslation();
   const { openSchool } = useSchoolActions();
+  const { closeSheet, closeSheetThen } = useSheet();
   const submitSheet = useSheetSubmit();
   const { list } = strings;
   const { entry, school } = choice;
-
-  async function removeEntry(): Promise<void> {
-    if (await actions.removeEntry(entry)) {
-      onLeave();
-    }
-  }
 
   const footer = (
     <Row wrap>
@@ -56,7 +50,7 @@ export function EntryForm({ choice, entryCount, actions, onLeave }: EntryFormPro
         color="negative"
         background="negativeTint"
         label={list.remove}
-        onPress={removeEntry}
+        onPress={() => closeSheetThen(() => actions.removeEntry(entry))}
       />
       <Column grow>
         <Button
@@ -79,7 +73,7 @@ export function EntryForm({ choice, entryCount, actions, onLeave }: EntryFormPro
               label={list.openSchool}
               trailingIcon="chevron-right"
               onPress={() => {
-                onLeave();
+                closeSheet();
                 openSchool(school);
               }}
             />

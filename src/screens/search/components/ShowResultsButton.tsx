@@ -21,5 +21,8 @@ export function ShowResultsButton({ search, rangeForm }: ShowResultsButtonProps)
     }
   }
 
-  return <Button label={strings.search.showResults(search.schools.length)} onPress={showResults} />;
+  const label = rangeForm?.isPending
+    ? strings.search.showUncountedResults
+    : strings.search.showResults(search.schools.length);
+  return <Button label={label} onPress={showResults} />;
 }

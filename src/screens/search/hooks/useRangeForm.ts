@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import { useState } from 'react';
 import type { DecimalError } from '../../../domain/input/decimal';
 import { parseRangeForm, type RangeEnd } from '../../../domain/input/rangeForm';
@@ -18,6 +19,8 @@ export interface RangeForm {
   metric: RangeMetric;
   texts: RangeTexts;
   errors: RangeErrors;
+  /** The typed range is not in force yet. */
+  isPending: boolean;
   setMetric(metric: RangeMetric): void;
   setText(end: RangeEnd, text: string): void;
   /** Applies the range, or shows its errors. Returns whether it is valid. */
@@ -36,6 +39,7 @@ export function useRangeForm({ filters, updateFilters, countResults }: SchoolSea
     filters.range ? { ...BLANK_TEXTS, [metric]: formatEnds(filters.range) } : BLANK_TEXTS,
   );
   const [errors, setErrors] = useState(NO_ERRORS);
+  const typedForm = parseRangeForm(metric, textsByMetric[metric]);
 
   function commitMetric(committedMetric: RangeMetric): boolean {
     const parsedForm = parseRangeForm(committedMetric, textsByMetric[committedMetric]);
@@ -51,6 +55,7 @@ export function useRangeForm({ filters, updateFilters, countResults }: SchoolSea
     metric,
     texts: textsByMetric[metric],
     errors,
+    isPending: !typedForm.isValid || !isEqual(typedForm.range, filters.range),
     setMetric: commitMetric,
     commitRange: () => commitMetric(metric),
     setText(end, text) {
