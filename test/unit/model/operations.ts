@@ -54,6 +54,11 @@ function createListOperations(app: AppProcess, model: Model, args: OperationArgu
       runOnServices: () => listService.addSchool(getSchool(schoolId)),
       runOnModel: () => model.addSchool(schoolId),
     },
+    addRemovedSchool: {
+      isSkipped: !app.entryRemoval,
+      runOnServices: () => listService.addSchool(getSchool(app.entryRemoval!.entry.schoolId)),
+      runOnModel: () => model.addSchool(app.entryRemoval!.entry.schoolId),
+    },
     annotateEntry: {
       isSkipped: !entry,
       runOnServices: () => listService.annotateEntry(entry.id, { note, familyOpinion }),

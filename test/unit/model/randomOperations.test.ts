@@ -16,6 +16,7 @@ import {
 /** Additions outweigh removals, so that the list reaches its limit. */
 const OPERATION_WEIGHTS: Record<OperationName, number> = {
   addSchool: 12,
+  addRemovedSchool: 2,
   annotateEntry: 3,
   moveEntry: 3,
   removeEntry: 3,

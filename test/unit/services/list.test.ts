@@ -107,6 +107,13 @@ describe('undoing a removal', () => {
     expect((await undoRemoval()).entry).toMatchObject({ ...annotations, note: 'Newer' });
   });
 
+  it('keeps a tag linked since the school was added again', async () => {
+    await addSchools([target]);
+    await services.tagService.linkTagByName(services.getSnapshot().listEntries[2].id, 'newer');
+
+    expect((await undoRemoval()).tags.map(tag => tag.name)).toEqual(['near', 'dream', 'newer']);
+  });
+
   it('omits a tag deleted meanwhile', async () => {
     await services.tagService.deleteTag('near');
 
