@@ -5,14 +5,9 @@ import { dragBy } from './support/gestures';
 
 const { target } = SCHOOL_IDS;
 
-/** The handle has no role or name. It follows the container of the sheet's content. */
-function getSheetHandle(app: AppDriver) {
-  return app.page.getByTestId('sheet-content').locator('xpath=following::div[1]/div');
-}
-
 const CLOSE_ACTIONS = {
   backdrop: (app: AppDriver) => app.getDialog().tap({ position: { x: 195, y: 8 } }),
-  handle: (app: AppDriver) => dragBy(getSheetHandle(app), { x: 0, y: 400 }),
+  handle: (app: AppDriver) => dragBy(app.page.getByTestId('sheet-handle'), { x: 0, y: 400 }),
   'Close button': (app: AppDriver) => app.tapButton('Close'),
 };
 

@@ -8,6 +8,8 @@ interface Point {
 }
 
 const MOVE_STEP_DISTANCE = 6;
+/** A finger that rests before lifting starts no fling, during which Chromium would ignore a tap. */
+const RELEASE_TIMESTAMP_OFFSET_SECONDS = 0.1;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = (await locator.boundingBox())!;
@@ -40,7 +42,12 @@ export async function pressPointer(locator: Locator, pointerType: PointerType = 
     origin,
     moveTo: (point: Point) =>
       session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] }),
-    release: () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+    release: () =>
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: Date.now() / 1000 + RELEASE_TIMESTAMP_OFFSET_SECONDS,
+      }),
   };
 }
 
