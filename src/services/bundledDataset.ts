@@ -8,8 +8,8 @@ import percentiles from '../assets/data/percentiles.json';
 import schools from '../assets/data/schools.json';
 import searchIndex from '../assets/data/searchIndex.json';
 import sortOrders from '../assets/data/sortOrders.json';
-import yearStats from '../assets/data/yearStats.json';
-import type { Dataset, School, SchoolYearStat } from '../domain/dataset/types';
+import type { Dataset, School } from '../domain/dataset/types';
+import { bundledYearStats } from './bundledYearStats';
 
 /** Returns the output of `npm run data`, which has validated it at build time. */
 export function loadBundledDataset(): Dataset {
@@ -21,7 +21,10 @@ export function loadBundledDataset(): Dataset {
     schools: schools as School[],
     searchIndex: searchIndex as Dataset['searchIndex'],
     sortOrders,
-    yearStats: yearStats as SchoolYearStat[],
+    // Search does not need the year figures, so they stay unloaded until a school is opened.
+    get yearStats() {
+      return bundledYearStats;
+    },
     percentiles,
     examScales,
     chanceRecords,

@@ -20,3 +20,11 @@ export function subtractDisplayedValues(
   }
   return (toHundredths(minuend) - toHundredths(subtrahend)) / 100;
 }
+
+/** The half-open interval of the values whose two-decimal form is from `min` to `max`. */
+export function getUnroundedInterval(min: number, max: number): { start: number; end: number } {
+  return {
+    start: (toHundredths(min) - 0.5 - EPSILON) / 100,
+    end: (toHundredths(max) + 0.5 - EPSILON) / 100,
+  };
+}

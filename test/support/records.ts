@@ -9,7 +9,8 @@ import { mapSubjects, SUBJECTS, type ExemptibleSubject } from '../../src/domain/
 import { loadBundledDataset } from '../../src/services/bundledDataset';
 import { FORMAT_VERSION, type Documents } from '../../src/services/storage/documents';
 
-export const catalog = createCatalog(loadBundledDataset());
+export const dataset = loadBundledDataset();
+export const catalog = createCatalog(dataset);
 export const TIMESTAMP = '2027-01-04T09:00:00.000Z';
 
 /** Correct/wrong per subject. The weighted net is 211.00 and the estimate 412.59. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../../constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
@@ -16,7 +16,7 @@ interface AppTextProps extends TextProps {
   shrink?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align,
@@ -41,7 +41,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,

@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import type { ColorRole } from '../../constants/colors';
 import { useTheme } from '../../store/ThemeContext';
 
@@ -14,9 +14,13 @@ export interface IconProps {
 }
 
 /** Decorative: the surrounding control carries the accessible name. */
-export function Icon({ name, size = 'large', color = 'muted' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 'large',
+  color = 'muted',
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons name={name} size={ICON_SIZES[size]} color={colors[color]} aria-hidden />
   );
-}
+});

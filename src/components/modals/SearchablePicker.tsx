@@ -1,11 +1,9 @@
-import range from 'lodash-es/range';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { createTextIndex } from '../../domain/search/textIndex';
-import { filterByText } from '../../domain/search/textSearch';
+import { matchTexts } from '../../domain/search/textSearch';
 import { useTranslation } from '../../store/TranslationContext';
-import { getItemsAt } from '../../utils/arrays';
 import { Hint } from '../common/Hint';
 import { OptionRow } from '../common/OptionRow';
 import { SearchBox } from '../forms/SearchBox';
@@ -42,6 +40,7 @@ export function SearchablePicker<Value>({
     () => createTextIndex(options.map(({ label, hint = '' }) => `${label} ${hint}`)),
     [options],
   );
+  const matchFlags = matchTexts(textIndex, query);
 
   return (
     <SheetLayout hasOwnScrolling footer={footer}>
@@ -49,7 +48,7 @@ export function SearchablePicker<Value>({
         <SearchBox label={strings.common.searchOptions} value={query} onChangeText={setQuery} />
       </Column>
       <FlatList
-        data={getItemsAt(options, filterByText(textIndex, query, range(options.length)))}
+        data={options.filter((_option, index) => matchFlags[index])}
         keyExtractor={option => `${option.label} ${option.hint}`}
         renderItem={({ item }) => (
           <OptionRow

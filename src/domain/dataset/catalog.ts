@@ -1,10 +1,11 @@
 import groupBy from 'lodash-es/groupBy';
+import once from 'lodash-es/once';
 import sortedIndexBy from 'lodash-es/sortedIndexBy';
 import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy';
 import type { Dataset, PercentileRow, School, SchoolYearStat } from './types';
 
-/** The dataset with its lookups. */
-export interface Catalog extends Dataset {
+/** The dataset with its lookups. Creating one does not read `yearStats`, which may load lazily. */
+export interface Catalog extends Omit<Dataset, 'yearStats' | 'percentiles'> {
   findSchool(schoolId: string): School | undefined;
   /** The other programmes of the same school. */
   getSiblingProgrammes(school: School): School[];
@@ -18,8 +19,11 @@ export interface Catalog extends Dataset {
 }
 
 export function createCatalog(dataset: Dataset): Catalog {
-  const schoolsById = new Map<string, School>();
-  dataset.schools.forEach(school => schoolsById.set(school.id, school));
+  const getSchoolsById = once(() => {
+    const schoolsById = new Map<string, School>();
+    dataset.schools.forEach(school => schoolsById.set(school.id, school));
+    return schoolsById;
+  });
   const percentileTables = groupBy(dataset.percentiles, row => row.year);
 
   function getYearStats(schoolId: string): SchoolYearStat[] {
@@ -37,8 +41,16 @@ export function createCatalog(dataset: Dataset): Catalog {
   }
 
   return {
-    ...dataset,
-    findSchool: schoolId => schoolsById.get(schoolId),
+    meta: dataset.meta,
+    cities: dataset.cities,
+    fields: dataset.fields,
+    languages: dataset.languages,
+    schools: dataset.schools,
+    searchIndex: dataset.searchIndex,
+    sortOrders: dataset.sortOrders,
+    examScales: dataset.examScales,
+    chanceRecords: dataset.chanceRecords,
+    findSchool: schoolId => getSchoolsById().get(schoolId),
     getSiblingProgrammes: ({ id, name, district, cityCode }) =>
       dataset.schools.filter(
         other =>

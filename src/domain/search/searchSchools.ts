@@ -1,9 +1,8 @@
-import range from 'lodash-es/range';
-import { getItemsAt } from '../../utils/arrays';
+import { getUnroundedInterval } from '../../utils/rounding';
 import type { Dataset, School } from '../dataset/types';
-import { hasOptionalFactFilter, type SearchFilters, type SearchSort } from './filters';
-import { createFilterPredicates, createRangePredicate, hasUnknownFilteredFact } from './predicates';
-import { filterByText } from './textSearch';
+import { createFactMatcher } from './factMatcher';
+import type { SearchFilters, SearchSort } from './filters';
+import { matchTexts } from './textSearch';
 
 export interface SearchQuery {
   filters: SearchFilters;
@@ -12,40 +11,55 @@ export interface SearchQuery {
 }
 
 export interface SearchResult {
-  schools: School[];
+  /** Indexes into the dataset's schools. Hermes fills a typed array four times as fast. */
+  schoolIndexes: Uint32Array;
   /** Schools that match every filter except the range. */
   outOfRangeCount: number;
-  /** Members of `schools` that match only because a filtered fact is unknown. */
+  /** Results that match only because a filtered fact is unknown. */
   unknownFactCount: number;
 }
 
-function getSortedIndexes(
-  { schools, sortOrders }: Dataset,
-  { key, direction }: SearchSort,
-): number[] {
-  if (key === 'name') {
-    return direction === 'ascending' ? range(schools.length) : range(schools.length - 1, -1, -1);
-  }
-  return sortOrders[key][direction];
-}
+/** One pass over the schools: on Hermes, each intermediate array would cost a millisecond. */
+export function searchSchools(
+  { schools, searchIndex, sortOrders }: Pick<Dataset, 'schools' | 'searchIndex' | 'sortOrders'>,
+  { filters, sort, planningScore }: SearchQuery,
+): SearchResult {
+  const textMatchFlags = matchTexts(searchIndex, filters.text);
+  const matchFacts = createFactMatcher(filters, planningScore);
+  const interval = filters.range && getUnroundedInterval(filters.range.min, filters.range.max);
+  const isPercentileRange = filters.range?.metric === 'percentile';
+  // The schools are stored in ascending name order.
+  const sortOrder = sort.key === 'name' ? null : sortOrders[sort.key][sort.direction];
 
-export function searchSchools(dataset: Dataset, query: SearchQuery): SearchResult {
-  const { filters, sort, planningScore } = query;
-  const isUnknown = (school: School): boolean => hasUnknownFilteredFact(school, filters);
-
-  const indexes = filterByText(dataset.searchIndex, filters.text, getSortedIndexes(dataset, sort));
-  let matches = getItemsAt(dataset.schools, indexes);
-  for (const predicate of createFilterPredicates(filters, planningScore)) {
-    matches = matches.filter(predicate);
+  const schoolCount = schools.length;
+  const resultBuffer = new Uint32Array(schoolCount);
+  let resultCount = 0;
+  let outOfRangeCount = 0;
+  let unknownFactCount = 0;
+  for (let sortPosition = 0; sortPosition < schoolCount; sortPosition += 1) {
+    const index = sortOrder?.[sortPosition] ?? sortPosition;
+    if (!textMatchFlags[index]) {
+      continue;
+    }
+    const school = schools[index] as School;
+    const factMatch = matchFacts ? matchFacts(school) : 'match';
+    if (factMatch === 'mismatch') {
+      continue;
+    }
+    // A missing figure is outside every range.
+    const figure = isPercentileRange ? school.percentile : school.baseScore;
+    if (interval && (figure === null || figure < interval.start || figure >= interval.end)) {
+      outOfRangeCount += 1;
+      continue;
+    }
+    resultBuffer[resultCount] = index;
+    resultCount += 1;
+    unknownFactCount += factMatch === 'unknown' ? 1 : 0;
   }
-  if (filters.excludesUnknown) {
-    matches = matches.filter(school => !isUnknown(school));
-  }
-  const schools = filters.range ? matches.filter(createRangePredicate(filters.range)) : matches;
 
-  return {
-    schools,
-    outOfRangeCount: matches.length - schools.length,
-    unknownFactCount: hasOptionalFactFilter(filters) ? schools.filter(isUnknown).length : 0,
-  };
+  const schoolIndexes = resultBuffer.subarray(0, resultCount);
+  if (sort.key === 'name' && sort.direction === 'descending') {
+    schoolIndexes.reverse();
+  }
+  return { schoolIndexes, outOfRangeCount, unknownFactCount };
 }

@@ -7,13 +7,17 @@ export interface TextIndex {
   stride: number;
   /** The distinct folded words, in code unit order. The next two arrays are parallel to it. */
   words: string[];
-  letterMasks: number[];
+  wordLetterMasks: number[];
   positions: number[][];
+  /** One per text. */
+  textLetterMasks: number[];
 }
 
-/** One bit per letter. A word can contain a fragment only if it has all of the fragment's bits. */
-export function getLetterMask(word: string): number {
-  return Array.from(word).reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) % 31)), 0);
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+
+/** Bits 1–26 stand for the letters a–z in `text`, and bit 0 for any other character. */
+export function getLetterMask(text: string): number {
+  return Array.from(text).reduce((mask, letter) => mask | (1 << (LETTERS.indexOf(letter) + 1)), 0);
 }
 
 export function createTextIndex(texts: string[]): TextIndex {
@@ -33,7 +37,8 @@ export function createTextIndex(texts: string[]): TextIndex {
     textCount: texts.length,
     stride,
     words,
-    letterMasks: words.map(getLetterMask),
+    wordLetterMasks: words.map(getLetterMask),
     positions: words.map(word => positionsByWord.get(word) ?? []),
+    textLetterMasks: foldedTexts.map(textWords => getLetterMask(textWords.join(''))),
   };
 }

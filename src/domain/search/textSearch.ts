@@ -5,17 +5,17 @@ import { getLetterMask, type TextIndex } from './textIndex';
 
 /** The positions of each word that contains `fragment`. */
 function findInsideWords(
-  { words, letterMasks, positions }: TextIndex,
+  { words, wordLetterMasks, positions }: TextIndex,
   fragment: string,
 ): number[][] {
   const fragmentMask = getLetterMask(fragment);
   const matches: number[][] = [];
-  // An indexed loop: on Hermes it is three times as fast as `filter`.
-  for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
-    const hasAllLetters = ((letterMasks[wordIndex] ?? 0) & fragmentMask) === fragmentMask;
-    if (hasAllLetters && words[wordIndex]?.includes(fragment)) {
+  let wordIndex = 0;
+  for (const wordMask of wordLetterMasks) {
+    if ((wordMask & fragmentMask) === fragmentMask && words[wordIndex]?.includes(fragment)) {
       matches.push(positions[wordIndex] ?? []);
     }
+    wordIndex += 1;
   }
   return matches;
 }
@@ -70,30 +70,53 @@ function findAcrossWords(
   });
 }
 
+function matchPositions(
+  index: TextIndex,
+  positionLists: number[][],
+  candidateFlags: Uint8Array,
+): Uint8Array {
+  const { stride, textCount } = index;
+  const matchFlags = new Uint8Array(textCount);
+  for (const positions of positionLists) {
+    for (const position of positions) {
+      const textNumber = (position / stride) | 0;
+      matchFlags[textNumber] = candidateFlags[textNumber] as number;
+    }
+  }
+  return matchFlags;
+}
+
+/** A shortcut for a query word of one letter, which occurs at most positions of the index. */
+function matchLetter(index: TextIndex, letter: string, candidateFlags: Uint8Array): Uint8Array {
+  const letterMask = getLetterMask(letter);
+  const matchFlags = candidateFlags.slice();
+  let textNumber = 0;
+  for (const textMask of index.textLetterMasks) {
+    if ((textMask & letterMask) === 0) {
+      matchFlags[textNumber] = 0;
+    }
+    textNumber += 1;
+  }
+  return matchFlags;
+}
+
 /**
- * Keeps the `textNumbers` whose text contains every word of `query`, in any order. A query word
+ * Returns one flag per text: 1 if it contains every word of `query`, in any order. A query word
  * matches inside one word ("urfa" in "Şanlıurfa"), or across adjacent words from the start of the
  * first ("hacibektas" in "Hacı Bektaş").
  */
-export function filterByText(index: TextIndex, query: string, textNumbers: number[]): number[] {
-  const { stride, textCount } = index;
-  const queryWords = uniq(foldWords(query));
-  const matchedWordCounts = new Uint16Array(textCount);
-
-  for (const [previousWordCount, word] of queryWords.entries()) {
-    let hasMatch = false;
-    for (const positions of findInsideWords(index, word).concat(findAcrossWords(index, word))) {
-      for (const position of positions) {
-        const textNumber = (position - (position % stride)) / stride;
-        if (matchedWordCounts[textNumber] === previousWordCount) {
-          matchedWordCounts[textNumber] = previousWordCount + 1;
-          hasMatch = true;
-        }
-      }
+export function matchTexts(index: TextIndex, query: string): Uint8Array {
+  let matchFlags: Uint8Array = new Uint8Array(index.textCount).fill(1);
+  for (const word of uniq(foldWords(query))) {
+    if (/^[a-z]$/.test(word)) {
+      matchFlags = matchLetter(index, word, matchFlags);
+      continue;
     }
-    if (!hasMatch) {
-      return [];
+    const positionLists = findInsideWords(index, word).concat(findAcrossWords(index, word));
+    matchFlags = matchPositions(index, positionLists, matchFlags);
+    if (positionLists.length === 0) {
+      break;
     }
   }
-  return textNumbers.filter(textNumber => matchedWordCounts[textNumber] === queryWords.length);
+  return matchFlags;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StaggeredEntrance } from '../../components/animations/StaggeredEntrance';
 import { Card } from '../../components/common/Card';
 import { EntryEditor } from '../../components/entries/EntryEditor';
@@ -16,12 +16,16 @@ import { SchoolFooter } from './components/SchoolFooter';
 import { SchoolHero } from './components/SchoolHero';
 import { SchoolHistory } from './components/SchoolHistory';
 import { SiblingProgrammes } from './components/SiblingProgrammes';
+import { YearComparisonCard } from './components/YearComparisonCard';
 
 export function SchoolScreen({ route }: StackScreenProps<'school'>): ReactNode {
   const { catalog } = useServices();
   const { strings } = useTranslation();
   const { schoolId } = route.params;
   const choice = findChoice(useChoices(), schoolId);
+  // The cards below the year table are out of view at first, so they render after it.
+  const isFirstRender = useDeferredValue(false, true);
+  const stats = catalog.getYearStats(schoolId);
   const school = catalog.findSchool(schoolId);
   if (!school) {
     throw new Error(`School not found: schoolId=${schoolId}`);
@@ -40,15 +44,20 @@ export function SchoolScreen({ route }: StackScreenProps<'school'>): ReactNode {
         <StaggeredEntrance index={1}>
           <SchoolHistory school={school} />
         </StaggeredEntrance>
-        <StaggeredEntrance index={2}>
-          {choice && (
-            <Card title={strings.school.notesTitle(choice.entry.position)}>
-              <EntryEditor choice={choice} />
-            </Card>
-          )}
-          <SchoolFactsCard school={school} />
-          <SiblingProgrammes school={school} />
-        </StaggeredEntrance>
+        {!isFirstRender && (
+          <StaggeredEntrance index={2}>
+            {school.admission === 'central_exam' && stats.length > 1 && (
+              <YearComparisonCard stats={stats} />
+            )}
+            {choice && (
+              <Card title={strings.school.notesTitle(choice.entry.position)}>
+                <EntryEditor choice={choice} />
+              </Card>
+            )}
+            <SchoolFactsCard school={school} />
+            <SiblingProgrammes school={school} />
+          </StaggeredEntrance>
+        )}
       </ScreenScrollView>
     </Screen>
   );

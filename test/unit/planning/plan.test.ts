@@ -6,7 +6,7 @@ import {
 } from '../../../src/domain/planning/plan';
 import { clearsCutoff } from '../../../src/domain/planning/rank';
 import { PLANNING_SOURCES, type OfficialResult } from '../../../src/domain/resultSets/types';
-import { catalog, createAnswerSet, createOfficialSet } from '../../support/records';
+import { catalog, dataset, createAnswerSet, createOfficialSet } from '../../support/records';
 
 function planOfficialResult(result: Partial<OfficialResult>, planCatalog = catalog) {
   return createPlan(planCatalog, createOfficialSet(result));
@@ -86,10 +86,10 @@ describe('an official result of a later year', () => {
 describe('after an update brings a newer year', () => {
   // In this 2027 table, score = 500 − 10 × percentile.
   const updatedCatalog = createCatalog({
-    ...catalog,
+    ...dataset,
     meta: { ...catalog.meta, latestYear: 2027 },
     percentiles: [
-      ...catalog.percentiles,
+      ...dataset.percentiles,
       { year: 2027, score: 490, percentile: 1 },
       { year: 2027, score: 200, percentile: 30 },
     ],

@@ -9,8 +9,9 @@ import {
   type RangeMetric,
   type SearchFilters,
 } from '../../../src/domain/search/filters';
-import { searchSchools, type SearchQuery } from '../../../src/domain/search/searchSchools';
+import type { SearchQuery } from '../../../src/domain/search/searchSchools';
 import { catalog } from '../../support/records';
+import { runQuery } from './runQuery';
 import { getSearchedText, searchNaively } from './naiveSearch';
 
 const SORTS = SORT_KEYS.flatMap(key => SORT_DIRECTIONS.map(direction => ({ key, direction })));
@@ -100,7 +101,7 @@ describe('searchSchools equals a naive filter and sort on the real dataset', () 
   it.each(SORTS)('for every school by $key, $direction', sort => {
     const query = { filters: EMPTY_FILTERS, sort, planningScore: null };
 
-    expect(summarizeResult(searchSchools(catalog, query), query)).toEqual(
+    expect(summarizeResult(runQuery(query), query)).toEqual(
       summarizeResult(searchNaively(query), query),
     );
   });
@@ -114,7 +115,7 @@ describe('searchSchools equals a naive filter and sort on the real dataset', () 
         const expectedResult = searchNaively(query);
         nonEmptyResultCount += Number(expectedResult.schools.length > 0);
 
-        expect(summarizeResult(searchSchools(catalog, query), query)).toEqual(
+        expect(summarizeResult(runQuery(query), query)).toEqual(
           summarizeResult(expectedResult, query),
         );
       }),

@@ -9,19 +9,22 @@ import {
   type FigureRange,
   type SearchFilters,
 } from '../../../src/domain/search/filters';
-import { searchSchools } from '../../../src/domain/search/searchSchools';
 import { miniDataset } from '../../support/miniDataset';
-import { catalog, SCHOOL_IDS } from '../../support/records';
+import { SCHOOL_IDS } from '../../support/records';
+import { runQuery } from './runQuery';
 
 const { reach, target, lowerTarget, safe, local, talent, girlsOnly, boysOnlyWithoutScore } =
   SCHOOL_IDS;
 
-function runSearch(changes: Partial<SearchFilters>, dataset: Dataset = catalog) {
-  return searchSchools(dataset, {
-    filters: { ...EMPTY_FILTERS, ...changes },
-    sort: DEFAULT_SORT,
-    planningScore: 412.59,
-  });
+function runSearch(changes: Partial<SearchFilters>, dataset?: Dataset) {
+  return runQuery(
+    {
+      filters: { ...EMPTY_FILTERS, ...changes },
+      sort: DEFAULT_SORT,
+      planningScore: 412.59,
+    },
+    dataset,
+  );
 }
 
 function findMiniSchoolIds(changes: Partial<SearchFilters>) {

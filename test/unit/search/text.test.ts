@@ -1,8 +1,7 @@
 import { EMPTY_FILTERS } from '../../../src/domain/search/filters';
-import { searchSchools } from '../../../src/domain/search/searchSchools';
 import { createTextIndex } from '../../../src/domain/search/textIndex';
-import { filterByText } from '../../../src/domain/search/textSearch';
-import { catalog } from '../../support/records';
+import { matchTexts } from '../../../src/domain/search/textSearch';
+import { runQuery } from './runQuery';
 
 const TEXTS = [
   'İstanbul',
@@ -18,7 +17,8 @@ const TEXTS = [
 const index = createTextIndex(TEXTS);
 
 function findTexts(query: string) {
-  return filterByText(index, query, [...TEXTS.keys()]).map(textNumber => TEXTS[textNumber]);
+  const matchFlags = matchTexts(index, query);
+  return TEXTS.filter((_text, textNumber) => matchFlags[textNumber]);
 }
 
 describe('text search', () => {
@@ -52,7 +52,7 @@ describe('text search', () => {
 describe('name order', () => {
   it('follows the Turkish alphabet', () => {
     const expectedOrder = ['Ceyhan', 'Çankaya', 'Ilgaz', 'İzmir', 'Zile'];
-    const { schools } = searchSchools(catalog, {
+    const { schools } = runQuery({
       filters: EMPTY_FILTERS,
       sort: { key: 'name', direction: 'ascending' },
       planningScore: null,

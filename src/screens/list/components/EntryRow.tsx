@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
@@ -23,7 +24,7 @@ interface EntryRowProps {
   onStartDrag: (() => void) | undefined;
 }
 
-export const EntryRow = memo(function EntryRow({
+function EntryCard({
   choice,
   entryCount,
   isDragging,
@@ -76,7 +77,10 @@ export const EntryRow = memo(function EntryRow({
       </SwipeToDelete>
     </Column>
   );
-});
+}
+
+/** Compares by value, because every write creates new Choice objects for all rows. */
+export const EntryRow = memo(EntryCard, isEqual);
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.md },

@@ -5,7 +5,6 @@ import { HistoryChartCard } from '../../../components/schools/HistoryChartCard';
 import type { School } from '../../../domain/dataset/types';
 import { useServices } from '../../../store/ServicesContext';
 import { useTranslation } from '../../../store/TranslationContext';
-import { YearComparisonCard } from './YearComparisonCard';
 import { YearTableCard } from './YearTableCard';
 
 /** The figures by year, or for a school without cut-offs, an account of how it admits. */
@@ -31,10 +30,11 @@ export const SchoolHistory = memo(function SchoolHistory({
     );
   }
   return (
-    <>
-      {stats.length > 0 && <HistoryChartCard schools={[school]} />}
-      {stats.length > 0 && <YearTableCard school={school} stats={stats} />}
-      {stats.length > 1 && <YearComparisonCard stats={stats} />}
-    </>
+    stats.length > 0 && (
+      <>
+        <HistoryChartCard schools={[school]} />
+        <YearTableCard school={school} stats={stats} />
+      </>
+    )
   );
 });

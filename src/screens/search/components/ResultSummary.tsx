@@ -21,7 +21,7 @@ export function ResultSummary({ search }: { search: SchoolSearch }): ReactNode {
     <View style={styles.summary}>
       <View style={styles.count}>
         <AppText testID="result-count" variant="captionStrong" aria-live="polite">
-          {strings.search.resultCount(search.schools.length)}
+          {strings.search.resultCount(search.schoolIndexes.length)}
         </AppText>
         <AppText variant="small" color="muted">
           {strings.search.figuresYear(catalog.meta.latestYear)}

@@ -23,6 +23,6 @@ export function ShowResultsButton({ search, rangeForm }: ShowResultsButtonProps)
 
   const label = rangeForm?.isPending
     ? strings.search.showUncountedResults
-    : strings.search.showResults(search.schools.length);
+    : strings.search.showResults(search.schoolIndexes.length);
   return <Button label={label} onPress={showResults} />;
 }

@@ -79,7 +79,7 @@ export function useSchoolSearch(): SchoolSearch {
       storeSettings({ searchSort: sort });
     },
     countResults: changes =>
-      searchSchools(catalog, { ...query, filters: changeFilters(query.filters, changes) }).schools
-        .length,
+      searchSchools(catalog, { ...query, filters: changeFilters(query.filters, changes) })
+        .schoolIndexes.length,
   };
 }
