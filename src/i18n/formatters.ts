@@ -20,6 +20,7 @@ export interface Formatters {
   formatMetric(metric: Metric, value: number | null): string;
   /** A signed difference of two values of `metric`. */
   formatChange(metric: Metric, change: number | null): string;
+  formatNetChange(change: number): string;
   /** The pupil's percentile, which may lie outside the percentile table. */
   formatRank(percentile: number): string;
   formatBand(band: PercentileBand | null): string;
@@ -27,6 +28,10 @@ export interface Formatters {
   formatPercentage(value: number): string;
   formatTimestamp(timestamp: string): string;
   formatIsoDate(isoDate: string): string;
+}
+
+function getPlusSign(change: number | null): string {
+  return change !== null && change > 0 ? '+' : '';
 }
 
 function createFormatters(locale: string, addPercentSign: (text: string) => string): Formatters {
@@ -83,8 +88,8 @@ function createFormatters(locale: string, addPercentSign: (text: string) => stri
     formatRank,
     formatExact: value => exactFormat.format(value),
     formatMetric: (metric, value) => addUnit(metric, formatNumber(metric, value)),
-    formatChange: (metric, change) =>
-      `${change !== null && change > 0 ? '+' : ''}${formatNumber(metric, change)}`,
+    formatChange: (metric, change) => getPlusSign(change) + formatNumber(metric, change),
+    formatNetChange: change => getPlusSign(change) + formatDecimal(change),
     formatBand: band => (band ? formatBand(band) : MISSING_VALUE),
     formatRange: ({ metric, min, max }) =>
       addUnit(metric, `${exactFormat.format(min)}–${exactFormat.format(max)}`),

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SpringPressable } from '../components/animations/SpringPressable';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
@@ -11,6 +11,9 @@ import { useTranslation } from '../store/TranslationContext';
 import type { TabParamList } from '../types/navigation';
 
 const MIN_WIDTH_WITH_LABELS = 240;
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   calculate: 'calculator-variant',
@@ -40,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           <SpringPressable
             key={route.key}
             testID={`tab-${name}`}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

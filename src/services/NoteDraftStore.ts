@@ -26,10 +26,10 @@ export class NoteDraftStore extends ObservableValue<NoteDraftSnapshot> {
   }
 
   async saveDrafts(): Promise<void> {
-    const savedDrafts = this.getSnapshot().draftsByEntryId;
+    const pendingDrafts = this.getSnapshot().draftsByEntryId;
     try {
       await Promise.all(
-        Object.entries(savedDrafts).map(([entryId, draft]) =>
+        Object.entries(pendingDrafts).map(([entryId, draft]) =>
           this.listService.annotateEntry(entryId, draft),
         ),
       );
@@ -40,7 +40,7 @@ export class NoteDraftStore extends ObservableValue<NoteDraftSnapshot> {
     // A draft that changed during the write stays for the next call.
     const draftsByEntryId = omitBy(
       this.getSnapshot().draftsByEntryId,
-      (draft, entryId) => draft === savedDrafts[entryId],
+      (draft, entryId) => draft === pendingDrafts[entryId],
     );
     this.publishChanges({ draftsByEntryId, hasSaveFailed: false });
   }

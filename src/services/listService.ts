@@ -11,7 +11,8 @@ import type { DocumentStore } from './storage/DocumentStore';
 export interface ListService {
   addSchool(school: School): Promise<void>;
   annotateEntry(entryId: string, changes: Partial<EntryAnnotations>): Promise<void>;
-  moveEntry(entryId: string, position: number): Promise<void>;
+  /** A negative `offset` moves the entry towards position 1. */
+  moveEntry(entryId: string, offset: number): Promise<void>;
   /** Resolves to null if no entry has `entryId`. */
   removeEntry(entryId: string): Promise<EntryRemoval | null>;
   restoreEntry(removal: EntryRemoval): Promise<void>;
@@ -29,8 +30,8 @@ export function createListService(store: DocumentStore): ListService {
         entries.map(entry => (entry.id === entryId ? { ...entry, ...changes } : entry)),
       ),
 
-    moveEntry: (entryId, position) =>
-      store.updateDocument('listEntries', entries => moveEntry(entries, entryId, position)),
+    moveEntry: (entryId, offset) =>
+      store.updateDocument('listEntries', entries => moveEntry(entries, entryId, offset)),
 
     removeEntry: entryId =>
       store.runExclusive(async access => {

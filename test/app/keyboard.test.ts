@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, TextInput } from 'react-native';
-import { setDeviceLanguages, setKeyboardHeight } from './support/device';
+import { setDeviceLanguages, showKeyboard } from './support/device';
 import { pressButton, pressLabel, pressTestId, renderApp } from './support/driver';
 import { sumAncestorPadding } from './support/elements';
 
@@ -48,9 +48,9 @@ describe('a sheet', () => {
   beforeEach(() => renderApp());
 
   it('makes room for the keyboard', async () => {
-    setKeyboardHeight(336);
-
     await pressTestId('official-open');
+
+    await showKeyboard(336);
 
     expect(
       sumAncestorPadding(screen.getByTestId('official-save'), 'paddingBottom'),

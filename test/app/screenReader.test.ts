@@ -46,12 +46,16 @@ describe('announcements', () => {
     expect(getAnnouncements()).toEqual(['Official result', 'A score is between 100 and 500.']);
   });
 
-  it('include every toast', async () => {
+  it('include the result count and every toast', async () => {
     await pressTestId('tab-search');
     await pressTestId(`add-${nineYears}`);
     await pressTestId(`add-${nineYears}`);
 
-    expect(getAnnouncements()).toEqual(['Added to your list', 'Already on your list']);
+    expect(getAnnouncements()).toEqual([
+      '13 results',
+      'Added to your list',
+      'Already on your list',
+    ]);
   });
 });
 

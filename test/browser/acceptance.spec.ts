@@ -112,7 +112,8 @@ test('8. an entry shows its note, opinion and tag, and filters by tag', async ({
   await app.tapOption('radio', 'Against');
   await app.addEntryTag('near home');
   await app.closeDialog('Done');
-  await expect(app.getEntry(target)).toHaveText(/Family: Against.*near home.*Open day/);
+  await expect(app.getEntry(target)).toHaveText(/near home.*Open day/);
+  await expect(app.getEntry(target).getByLabel('Family opinion: Against')).toBeVisible();
 
   await app.tapOption('radio', 'near home');
   await expect.poll(() => app.getSchoolIds('entry')).toEqual([target]);

@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { MIN_TOUCH_SIZE } from '../../src/constants/layout';
-import { SCENES, showScene } from '../screenshots/scenes';
+import { SCENES_BY_AREA, showScene } from '../screenshots/scenes';
 import { expect, test } from './support/fixtures';
 
+const ALTERNATING_SCHEMES = ['light', 'dark'] as const;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
 
@@ -30,20 +31,18 @@ function findSmallTouchTargets(page: Page) {
     );
 }
 
-// Alternating the theme covers both at the cost of one pass.
-Object.entries(SCENES).forEach(([sceneName, scene], index) => {
-  const colorScheme = index % 2 === 0 ? 'light' : 'dark';
+test.use({ reducedMotion: 'reduce' });
 
-  test(`${sceneName} has no accessibility violation in the ${colorScheme} theme`, async ({
-    app,
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await showScene(app, scene, 'en');
+// The scenes of an area share one test, because a page with a warm cache loads four times as fast.
+for (const [area, scenes] of Object.entries(SCENES_BY_AREA)) {
+  test(`the ${area} scenes have no accessibility violation`, async ({ app, page }) => {
+    test.slow();
+    for (const [index, [sceneName, scene]] of Object.entries(scenes).entries()) {
+      await page.emulateMedia({ colorScheme: ALTERNATING_SCHEMES[index % 2] });
+      await showScene(app, scene, 'en');
 
-    expect([
-      ...(await findSeriousViolations(page)),
-      ...(await findSmallTouchTargets(page)),
-    ]).toEqual([]);
+      expect.soft(await findSeriousViolations(page), sceneName).toEqual([]);
+      expect.soft(await findSmallTouchTargets(page), sceneName).toEqual([]);
+    }
   });
-});
+}

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { SCENES, showScene } from '../screenshots/scenes';
+import { SCENES_BY_AREA, showScene } from '../screenshots/scenes';
 import { expect, test } from './support/fixtures';
 
 test.use({ locale: 'tr-TR', viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
@@ -29,10 +29,13 @@ function findOverflowingTexts(page: Page) {
     );
 }
 
-for (const [sceneName, scene] of Object.entries(SCENES)) {
-  test(`${sceneName} fits a narrow phone with text at 200%`, async ({ app, page }) => {
-    await showScene(app, scene, 'tr', 2);
+for (const [area, scenes] of Object.entries(SCENES_BY_AREA)) {
+  test(`the ${area} scenes fit a narrow phone with text at 200%`, async ({ app, page }) => {
+    test.slow();
+    for (const [sceneName, scene] of Object.entries(scenes)) {
+      await showScene(app, scene, 'tr', 2);
 
-    expect(await findOverflowingTexts(page)).toEqual([]);
+      expect.soft(await findOverflowingTexts(page), sceneName).toEqual([]);
+    }
   });
 }

@@ -27,11 +27,23 @@ test('a delisted school can be recognised, edited and removed', async ({ app }) 
 
   await app.tapOption('radio', 'Unsure');
   await expect(app.getEntry('delisted')).toHaveText(
-    /Gazi Anadolu Lisesi.*Küçükçekmece, İstanbul.*School no longer listed.*Unsure/,
+    /Gazi Anadolu Lisesi.*Küçükçekmece, İstanbul.*School no longer listed/,
   );
+  await expect(app.getEntry('delisted').getByLabel('Family opinion: Unsure')).toBeVisible();
 
   await app.closeDialog('Remove from list');
   await expect(app.getText('Add schools from Search.')).toBeVisible();
+});
+
+test('a typed tag name is saved when the entry sheet closes', async ({ app, page }) => {
+  await app.launch({ listEntries: createEntries([target]) });
+  await app.openEntry(target);
+  await app.tapButton('New tag');
+  await page.getByLabel('Tag name').fill('open day');
+
+  await app.closeDialog('Done');
+
+  await expect(app.getEntry(target)).toContainText('open day');
 });
 
 test.describe('the entry sheet', () => {

@@ -64,3 +64,13 @@ test('the chips sheet gives measured rates only for a true rank', async ({ app }
   await expect(app.getDialog()).toHaveText(/Safe.*97\.8%.*Target.*46\.3%.*Reach.*2\.0%/);
   await expect(app.getDialog()).toContainText('No chip is a guarantee');
 });
+
+test('the chips sheet warns when the estimate is above the exam scale', async ({ app }) => {
+  await app.launchOnTab('search', {
+    resultSets: [createAnswerSet({}, '20/0 20/0 20/0 7/3 8/2 6/4')],
+  });
+
+  await app.tapButton('What the chips mean');
+
+  await expect(app.getDialog()).toContainText('the chips may be optimistic');
+});

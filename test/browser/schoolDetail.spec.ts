@@ -85,7 +85,8 @@ test('edits to a listed school appear in My List', async ({ app }) => {
   await app.getField('My note').fill('Robotics club');
   await app.tapButton('Back');
 
-  await expect(app.getEntry(target)).toHaveText(/Family: Agree.*dream.*Robotics club/);
+  await expect(app.getEntry(target)).toHaveText(/dream.*Robotics club/);
+  await expect(app.getEntry(target).getByLabel('Family opinion: Agree')).toBeVisible();
 });
 
 test('the 21st school is refused with the reason', async ({ app }) => {

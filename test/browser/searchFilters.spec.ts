@@ -109,19 +109,27 @@ test('the gender filter keeps unknown schools and applies to boarding', async ({
   await expect(app.getResultCount()).toHaveText('1 result');
 });
 
-for (const { filter, query, option, schoolIds } of [
-  { filter: 'Language', query: 'CHIN', option: 'Chinese', schoolIds: ['s340700'] },
-  { filter: 'Field', query: 'muzik', option: 'Müzik', schoolIds: [SCHOOL_IDS.talent] },
-]) {
-  test(`the ${filter} picker opens above More and filters the results`, async ({ app }) => {
-    await app.launchOnTab('search', DISTRICT_DOCUMENTS);
-    await app.tapButton('More');
-    await app.tapButton(`${filter}: All`);
+test('the Field picker opens above More and filters the results', async ({ app }) => {
+  await app.launchOnTab('search', DISTRICT_DOCUMENTS);
+  await app.tapButton('More');
+  await app.tapButton('Field: All');
 
-    await app.togglePickerOption(query, option);
-    await app.tapButton('Done');
+  await app.togglePickerOption('muzik', 'Müzik');
+  await app.tapButton('Done');
 
-    await expect(app.getButton(`${filter}: ${option}`)).toBeVisible();
-    await expect.poll(() => app.getSchoolIds('school')).toEqual(schoolIds);
-  });
-}
+  await expect(app.getButton('Field: Müzik')).toBeVisible();
+  await expect.poll(() => app.getSchoolIds('school')).toEqual([SCHOOL_IDS.talent]);
+});
+
+test('schools of unknown language stay in until they are hidden', async ({ app }) => {
+  await app.launchOnTab('search');
+  await app.tapButton('More');
+  await app.tapButton('Language: All');
+  await app.togglePickerOption('GERM', 'German');
+  await app.tapButton('Done');
+  await app.tapButton('Show 6,193 results');
+
+  await app.tapButton('Not known for 6,155 results. Hide');
+
+  await expect(app.getResultCount()).toHaveText('38 results');
+});

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { test } from '../browser/support/fixtures';
-import { SCENES, showScene } from './scenes';
+import { SCENES_BY_AREA, showScene } from './scenes';
 
 const MAX_PAGE_COUNT = 4;
 const NARROW = { width: 320, height: 640 };
@@ -21,13 +21,13 @@ const VARIANTS = (['tr', 'en'] as const).flatMap(language => [
 /** Scrolls the frontmost vertical scroll view by most of its height. Returns whether it moved. */
 function scrollToPage(page: Page, pageIndex: number) {
   return page.evaluate(index => {
-    let element = document.elementFromPoint(innerWidth / 2, innerHeight * 0.6);
-    while (
-      (element && getComputedStyle(element).overflowY !== 'auto') ||
-      (element && element.scrollHeight <= element.clientHeight)
-    ) {
-      element = element.parentElement;
-    }
+    const element = document
+      .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
+      .find(
+        candidate =>
+          getComputedStyle(candidate).overflowY === 'auto' &&
+          candidate.scrollHeight > candidate.clientHeight,
+      );
     const previousOffset = element?.scrollTop ?? 0;
     element?.scroll({ top: index * element.clientHeight * 0.92 });
     return (element?.scrollTop ?? 0) > previousOffset + 90;
@@ -40,7 +40,7 @@ for (const { language, colorScheme, viewport, fontScale } of VARIANTS) {
   test.describe(variantName, () => {
     test.use({ locale: language, colorScheme, viewport });
 
-    for (const [sceneName, scene] of Object.entries(SCENES)) {
+    for (const [sceneName, scene] of Object.values(SCENES_BY_AREA).flatMap(Object.entries)) {
       test(sceneName, async ({ app, page }) => {
         await showScene(app, scene, language, fontScale);
         await scrollToPage(page, 0);

@@ -57,8 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: CONTROL_HEIGHT,
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    padding: SPACING.sm,
     borderRadius: RADII.control,
   },
 });

@@ -31,7 +31,7 @@ export function HeroFigureRow({ figures }: { figures: Figure[] }): ReactNode {
   const { colors } = useTheme();
   const hasDividers = !useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={hasDividers ? styles.row : styles.column}>
       {figures.map(({ label, value }, index) => (
         <View
           key={label}
@@ -55,7 +55,8 @@ export function HeroFigureRow({ figures }: { figures: Figure[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  column: { gap: SPACING.sm },
   figure: { flexGrow: 1, minWidth: '27%' },
   heroFigure: { flexGrow: 1, flexShrink: 1 },
   divider: { borderLeftWidth: 1, paddingLeft: SPACING.md },

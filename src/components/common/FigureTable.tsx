@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { Row } from '../layout/Flex';
-import { ScalableTable } from '../layout/ScalableTable';
+import { Column, Row } from '../layout/Flex';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { AppText } from './AppText';
+import { FactRow } from './FactRow';
 import { TableRow } from './TableRow';
-
-const MIN_COLUMN_WIDTH = 62;
 
 export interface TableColumn<Item> {
   title: string;
@@ -25,7 +24,8 @@ interface FigureTableProps<Item> {
 }
 
 export function FigureTable<Item>({ columns, items, testID }: FigureTableProps<Item>): ReactNode {
-  const [nameColumn] = columns;
+  const isLargeText = useIsLargeText();
+  const [nameColumn, ...valueColumns] = columns;
   const getAlignment = (column: TableColumn<Item>): 'right' | undefined =>
     column === nameColumn ? undefined : 'right';
 
@@ -48,32 +48,46 @@ export function FigureTable<Item>({ columns, items, testID }: FigureTableProps<I
     );
   }
 
-  return (
-    <ScalableTable baseWidth={(columns.length + 1) * MIN_COLUMN_WIDTH}>
-      <View testID={testID}>
-        <Row gap="none" aria-hidden style={styles.header}>
-          {columns.map(column => (
-            <AppText
-              key={column.title}
-              variant="small"
-              color="muted"
-              align={getAlignment(column)}
-              style={{ flex: column.weight ?? 1 }}
-            >
-              {column.title}
-            </AppText>
-          ))}
-        </Row>
+  if (isLargeText) {
+    return (
+      <Column gap="lg" testID={testID}>
         {items.map(item => (
-          <TableRow
-            key={nameColumn.getText(item)}
-            aria-label={columns.map(column => `${column.title} ${column.getText(item)}`).join(', ')}
-          >
-            {columns.map(column => renderCell(column, item))}
-          </TableRow>
+          <View key={nameColumn.getText(item)}>
+            <AppText variant="cardTitle" role="heading">
+              {nameColumn.getText(item)}
+            </AppText>
+            {valueColumns.map(column => (
+              <FactRow key={column.title} label={column.title} value={column.getText(item)} />
+            ))}
+          </View>
         ))}
-      </View>
-    </ScalableTable>
+      </Column>
+    );
+  }
+  return (
+    <View testID={testID}>
+      <Row gap="none" aria-hidden style={styles.header}>
+        {columns.map(column => (
+          <AppText
+            key={column.title}
+            variant="small"
+            color="muted"
+            align={getAlignment(column)}
+            style={{ flex: column.weight ?? 1 }}
+          >
+            {column.title}
+          </AppText>
+        ))}
+      </Row>
+      {items.map(item => (
+        <TableRow
+          key={nameColumn.getText(item)}
+          aria-label={columns.map(column => `${column.title} ${column.getText(item)}`).join(', ')}
+        >
+          {columns.map(column => renderCell(column, item))}
+        </TableRow>
+      ))}
+    </View>
   );
 }
 

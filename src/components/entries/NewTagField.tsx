@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { MAX_TAG_NAME_LENGTH } from '../../domain/list/types';
 import { useServices } from '../../store/ServicesContext';
 import { useTranslation } from '../../store/TranslationContext';
@@ -20,11 +20,25 @@ export function NewTagField({
   const runAction = useRunAction();
   const { name, fieldProps } = useNameField('', MAX_TAG_NAME_LENGTH);
 
+  const isLinkedRef = useRef(false);
+
   async function linkTag(): Promise<void> {
-    if (name !== null && (await runAction(() => tagService.linkTagByName(entryId, name)))) {
+    if (name === null || isLinkedRef.current) {
+      return;
+    }
+    isLinkedRef.current = await runAction(() => tagService.linkTagByName(entryId, name));
+    if (isLinkedRef.current) {
       onLinked();
     }
   }
+
+  // Like a note, a typed name is saved when the editor closes.
+  const linkPendingTag = useEffectEvent(linkTag);
+  useEffect(() => {
+    return () => {
+      linkPendingTag();
+    };
+  }, []);
 
   return (
     <TextField

@@ -1,4 +1,4 @@
-import type { Tone } from '../../constants/colors';
+import type { ColorRole } from '../../constants/colors';
 import type { FamilyOpinion } from '../../domain/list/types';
 import type { IconName } from '../common/Icon';
 
@@ -12,7 +12,7 @@ export const OPINION_ICONS: Record<StatedOpinion, IconName> = {
   against: 'thumb-down',
 };
 
-export const OPINION_TONES: Record<StatedOpinion, Tone> = {
+export const OPINION_COLORS: Record<StatedOpinion, ColorRole> = {
   agree: 'positive',
   unsure: 'caution',
   against: 'negative',

@@ -1,6 +1,7 @@
 import mapValues from 'lodash-es/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ColorRole } from '../../constants/colors';
@@ -15,6 +16,8 @@ interface ToastAppearance {
   icon: IconName;
   color: ColorRole;
 }
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const APPEARANCES: Record<ToastKind, ToastAppearance> = {
   success: { icon: 'check-circle', color: 'positive' },
@@ -49,10 +52,16 @@ const TOAST_CONFIG = mapValues(
 
 /** Must be the last child of the root view, so that toasts appear above sheets and dialogs. */
 export function ToastHost(): ReactNode {
+  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.md} swipeable={false} />
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={insets.top + SPACING.md}
+        swipeable={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
     </View>
   );
 }

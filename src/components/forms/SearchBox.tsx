@@ -5,6 +5,7 @@ import { useTheme } from '../../store/ThemeContext';
 import { useTranslation } from '../../store/TranslationContext';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { AppTextInput } from './AppTextInput';
 
 interface SearchBoxProps {
@@ -16,16 +17,21 @@ interface SearchBoxProps {
 
 export function SearchBox(props: SearchBoxProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { strings } = useTranslation();
   return (
     <View style={styles.container}>
       <AppTextInput
         {...props}
-        placeholder={props.label}
+        placeholder={isLargeText ? strings.common.tabs.search : props.label}
         returnKeyType="search"
         autoCorrect={false}
         autoCapitalize="none"
-        style={[styles.input, { backgroundColor: colors.surface }]}
+        style={[
+          styles.input,
+          props.value !== '' && styles.clearableInput,
+          { backgroundColor: colors.surface },
+        ]}
       />
       <View style={styles.searchIcon}>
         <Icon name="magnify" />
@@ -45,7 +51,8 @@ export function SearchBox(props: SearchBoxProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  input: { paddingHorizontal: MIN_TOUCH_SIZE },
+  input: { paddingLeft: MIN_TOUCH_SIZE },
+  clearableInput: { paddingRight: MIN_TOUCH_SIZE },
   searchIcon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useTheme } from '../../store/ThemeContext';
 
 export const OVERLAY_TIMING = { duration: 180 };
@@ -14,6 +14,7 @@ interface BackdropProps {
 export function Backdrop({ onPress, isFadingOut }: BackdropProps): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     opacity.set(withTiming(isFadingOut ? 0 : VISIBLE_OPACITY, OVERLAY_TIMING));
@@ -22,7 +23,7 @@ export function Backdrop({ onPress, isFadingOut }: BackdropProps): ReactNode {
   return (
     <Animated.View
       aria-hidden
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop, opacity }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, animatedStyle]}
     >
       <Pressable
         accessible={false}

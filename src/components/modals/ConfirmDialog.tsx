@@ -39,7 +39,7 @@ export function ConfirmDialog({
   return (
     <Overlay title={title} onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
-      <Card padding="none" style={styles.dialog}>
+      <Card padding="gutter" gap="lg" style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon="trash-can-outline" tone="negative" />
           <Column>
@@ -48,16 +48,16 @@ export function ConfirmDialog({
             </AppText>
             <AppText color="muted">{message}</AppText>
           </Column>
-          <Column>
-            <Button
-              label={confirmLabel}
-              emphasis="destructive"
-              testID={confirmTestID}
-              onPress={confirmAction}
-            />
-            <Button label={strings.common.cancel} emphasis="tinted" onPress={onClose} />
-          </Column>
         </ScrollView>
+        <Column>
+          <Button
+            label={confirmLabel}
+            emphasis="destructive"
+            testID={confirmTestID}
+            onPress={confirmAction}
+          />
+          <Button label={strings.common.cancel} emphasis="tinted" onPress={onClose} />
+        </Column>
       </Card>
     </Overlay>
   );
@@ -65,5 +65,5 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '80%', marginHorizontal: SPACING.xl, borderRadius: RADII.hero },
-  content: { gap: SPACING.lg, padding: SPACING.gutter },
+  content: { gap: SPACING.lg },
 });

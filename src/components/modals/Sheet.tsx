@@ -12,7 +12,6 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/layout';
@@ -20,6 +19,7 @@ import { useTheme } from '../../store/ThemeContext';
 import { Backdrop, OVERLAY_TIMING } from './Backdrop';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const HANDLE_HEIGHT = 24;
 const SLIDE_TIMING = { ...OVERLAY_TIMING, easing: Easing.out(Easing.cubic) };
@@ -87,7 +87,7 @@ export function Sheet({
 
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = frame.height - insets.top - SPACING.xl - HANDLE_HEIGHT;
   const contentStyle = {
     maxHeight,

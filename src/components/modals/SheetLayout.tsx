@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { FormScrollView } from '../forms/FormScrollView';
 import { Column, Row } from '../layout/Flex';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useSheet } from './SheetContext';
 
 interface SheetLayoutProps {
@@ -21,11 +22,17 @@ export function SheetLayout({
   children,
 }: PropsWithChildren<SheetLayoutProps>): ReactNode {
   const { title, closeSheet } = useSheet();
+  const isLargeText = useIsLargeText();
   const { strings } = useTranslation();
   return (
     <>
       <Row style={styles.header}>
-        <AppText variant="section" role="heading" numberOfLines={3} fill>
+        <AppText
+          variant={isLargeText ? 'cardTitle' : 'section'}
+          role="heading"
+          numberOfLines={3}
+          fill
+        >
           {title}
         </AppText>
         <IconButton icon="close" label={strings.common.close} onPress={closeSheet} />
@@ -37,6 +44,6 @@ export function SheetLayout({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.sm, paddingBottom: SPACING.xs },
+  header: { paddingLeft: SPACING.gutter, paddingRight: SPACING.sm, paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
 });

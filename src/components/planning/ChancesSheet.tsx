@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { CHANCES } from '../../domain/planning/chance';
-import { findChanceRecord } from '../../domain/planning/plan';
+import { findChanceRecord, getLatestScaleScore } from '../../domain/planning/plan';
 import { describeRank } from '../../i18n/descriptions';
 import { usePlan } from '../../store/PlanContext';
 import { useServices } from '../../store/ServicesContext';
@@ -48,7 +48,15 @@ export function ChancesSheet({ onClose }: { onClose(): void }): ReactNode {
           ))}
         </Column>
         {!plan && <Notice message={planning.chancesNeedPlan} />}
-        {plan?.source === 'estimate' && <Notice message={planning.cautiousEstimate} />}
+        {plan?.source === 'estimate' && (
+          <Notice
+            message={
+              plan.score > getLatestScaleScore(catalog, plan.rank)
+                ? planning.optimisticEstimate
+                : planning.cautiousEstimate
+            }
+          />
+        )}
         {plan && record && (
           <Column>
             <Hint>

@@ -48,6 +48,6 @@ export function filterChoices(choices: Choice[], { tagId, familyOpinion }: Choic
   );
 }
 
-export function findChoice(choices: Choice[], schoolId: string): Choice | undefined {
+export function findChoiceBySchoolId(choices: Choice[], schoolId: string): Choice | undefined {
   return choices.find(choice => choice.entry.schoolId === schoolId);
 }

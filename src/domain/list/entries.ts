@@ -55,9 +55,11 @@ export function removeEntry(entries: ListEntry[], entryId: string): ListEntry[] 
   return renumberEntries(entries.filter(entry => entry.id !== entryId));
 }
 
-export function moveEntry(entries: ListEntry[], entryId: string, position: number): ListEntry[] {
+export function moveEntry(entries: ListEntry[], entryId: string, offset: number): ListEntry[] {
   const entry = entries.find(({ id }) => id === entryId);
-  return entry ? insertEntry(removeEntry(entries, entryId), { ...entry, position }) : entries;
+  return entry
+    ? insertEntry(removeEntry(entries, entryId), { ...entry, position: entry.position + offset })
+    : entries;
 }
 
 /**

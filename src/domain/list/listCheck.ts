@@ -81,10 +81,11 @@ function checkGenders(choices: Choice[]): Finding | null {
 /** Reviews the list. Without a `planningScore`, the checks on safe choices are skipped. */
 export function checkList(choices: Choice[], planningScore: number | null): Finding[] {
   const examChoices = filterByAdmission(choices, 'central_exam');
+  const submittableChoices = examChoices.slice(0, SUBMISSION_RULES.maxExamChoices);
   const opposedChoices = choices.filter(({ entry }) => entry.familyOpinion === 'against');
   const unlistedChoices = choices.filter(({ school }) => !school);
   return compact([
-    ...(planningScore === null ? [] : checkSafeChoices(examChoices, planningScore)),
+    ...(planningScore === null ? [] : checkSafeChoices(submittableChoices, planningScore)),
     createFinding('tooManyExamChoices', examChoices.slice(SUBMISSION_RULES.maxExamChoices)),
     ...checkLocalChoices(filterByAdmission(choices, 'local')),
     checkGenders(choices),

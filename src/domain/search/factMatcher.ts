@@ -54,7 +54,7 @@ export function createFactMatcher(
       (isInLocations && !isInLocations(school)) ||
       (types && !types[school.type]) ||
       (admissions && !admissions[school.admission]) ||
-      (languages && !languages[school.language ?? '']) ||
+      (languages && school.language !== null && !languages[school.language]) ||
       (fields && !fields[school.field ?? '']) ||
       (hasChance && !hasChance(school)) ||
       school.gender === oppositeGender ||
@@ -64,6 +64,7 @@ export function createFactMatcher(
       return 'mismatch';
     }
     const hasUnknownFact =
+      (languages !== null && school.language === null) ||
       (gender !== null && school.gender === null) ||
       (requiresBoarding && school.boarding === null) ||
       (hasPrepYear !== null && school.hasPrepYear === null);

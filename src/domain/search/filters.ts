@@ -50,7 +50,7 @@ export interface SearchFilters extends LocationFilters {
   gender: PupilGender | null;
   requiresBoarding: boolean;
   hasPrepYear: boolean | null;
-  /** Drops the schools whose gender, boarding or prep year is filtered on but unknown. */
+  /** Drops the schools whose gender, boarding, prep year or language is filtered on but unknown. */
   excludesUnknown: boolean;
   languages: string[];
   fields: string[];
@@ -114,8 +114,13 @@ export function changeFilters(
 }
 
 /** Whether a filter reads a fact that some schools leave unknown. */
-export function hasOptionalFactFilter(filters: SearchFilters): boolean {
-  return filters.gender !== null || filters.requiresBoarding || filters.hasPrepYear !== null;
+function hasOptionalFactFilter(filters: SearchFilters): boolean {
+  return (
+    filters.gender !== null ||
+    filters.requiresBoarding ||
+    filters.hasPrepYear !== null ||
+    filters.languages.length > 0
+  );
 }
 
 /** Selects or deselects `district`. Its city is selected either way. */

@@ -6,6 +6,7 @@ export const listCheck: Strings['listCheck'] = {
   title: 'List check',
   findingCount: count => `${formatCount(count, 'thing')} to look at`,
   noFindings: 'Nothing stands out',
+  incomplete: 'Save a result for the full check',
   intro: 'These are only suggestions; you and your family decide.',
   needsPlan: 'Save a result in Calculate to check for Safe choices and replay past years.',
   findings: {

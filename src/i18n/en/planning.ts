@@ -7,7 +7,7 @@ export const planning: Strings['planning'] = {
   activeSet: 'Active set',
   sourceQuestion: 'Which score should we plan with?',
   sourceNames: { estimate: 'Basic estimate', examScale: 'Exam-scale estimate' },
-  estimateHint: 'Simple formula, on the cautious side',
+  estimateHint: 'Simple formula, usually cautious',
   examScaleHint: year => `${year} coefficients, closer to the exam`,
   scoreKinds: {
     estimate: 'estimate',
@@ -39,6 +39,8 @@ export const planning: Strings['planning'] = {
     `Measured on the ${firstYear}–${lastYear} cut-offs, for pupils with a true rank of ${percentiles} and programmes whose previous percentile was half to twice theirs.`,
   cautiousEstimate:
     'You are planning with the basic estimate. It runs below the real scale, so the chips err on the cautious side. For measured rates, plan with the exam scale or your official result.',
+  optimisticEstimate:
+    'You are planning with the basic estimate. For your answers it is above the exam scale, so the chips may be optimistic. Plan with the exam scale or your official result.',
   chancesNeedPlan: 'Save a result in Calculate to see a chip on each school.',
   noGuarantee: 'No chip is a guarantee: cut-offs form anew every year.',
 };

@@ -14,7 +14,7 @@ export const resultSets: Strings['resultSets'] = {
   makeActiveHint: 'Schools are judged against the active set.',
   active: 'Active',
   official: 'Official',
-  netSummary: net => `${net} net`,
+  netSummary: net => `${net} weighted net`,
   saved: label => `Saved “${label}”`,
   loaded: label => `Loaded “${label}”`,
   edited: label => `${label} · edited`,

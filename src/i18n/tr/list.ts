@@ -10,9 +10,9 @@ export const list = {
   empty: 'Ara sekmesinden okul ekle.',
   emptyHint: 'Sonra ailenle birlikte sıralar, not alır ve paylaşırsın.',
   findSchools: 'Okul ara',
-  originalLimitBanner: `Sınavla alan ${originalMaxExamChoices} okuldan fazlasını seçtin. İlk kuralda yalnızca ${originalMaxExamChoices} tercih yapılabiliyordu; ${guideYear} kılavuzu ${maxExamChoices} tercihe izin veriyor. Bu yılın kılavuzuna bak.`,
+  originalLimitBanner: `Sınavla öğrenci alan ${originalMaxExamChoices} okuldan fazlasını ekledin. Eskiden yalnızca ${originalMaxExamChoices} tercih yapılabiliyordu; ${guideYear} kılavuzu ${maxExamChoices} tercihe izin veriyor. Bu yılın kılavuzuna bak.`,
   overLimitBanner: (excessCount: number) =>
-    `${guideYear} kılavuzu sınavla alan ${maxExamChoices} tercihe izin veriyor; listende ${excessCount} tercih fazla. Bu yılın kılavuzuna bak.`,
+    `${guideYear} kılavuzu merkezî yerleştirmede ${maxExamChoices} tercihe izin veriyor; listende ${excessCount} tercih fazla var. Bu yılın kılavuzuna bak.`,
   familyFilter: 'Aile',
   filteredHint: 'Sürükleyerek sıralamak için filtreyi kaldır.',
   noMatches: 'Bu filtreye uyan okul yok.',

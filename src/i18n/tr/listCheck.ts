@@ -4,11 +4,12 @@ export const listCheck = {
   title: 'Liste kontrolü',
   findingCount: (count: number) => `Göz atılacak ${count} konu var`,
   noFindings: 'Göze çarpan bir sorun yok',
+  incomplete: 'Tam kontrol için bir sonuç kaydet',
   intro: 'Bunlar yalnızca öneri; karar senin ve ailenin.',
   needsPlan: 'Güvenli tercihleri ve geçmiş yılları görmek için Hesapla’da bir sonuç kaydet.',
   findings: {
     noSafeChoice: {
-      title: 'Sınavla alan güvenli bir tercihin yok',
+      title: 'Merkezî yerleştirmede Güvenli tercihin yok',
       advice: 'Bu okulların altına, gitmek isteyeceğin Güvenli bir okul ekle.',
     },
     higherBelowSafe: {
@@ -17,12 +18,13 @@ export const listCheck = {
         'Buradaki ilk okul büyük olasılıkla seni önce alır. Diğerlerini daha çok istiyorsan onun üstüne taşı.',
     },
     tooManyExamChoices: {
-      title: `Sınavla alan en fazla ${RULES.maxExamChoices} okul yazılabilir`,
+      title: `Sınavla öğrenci alan en fazla ${RULES.maxExamChoices} okul yazılabilir`,
       advice: 'Bunlar sınırın dışında kalıyor. Çıkar ya da başka bir okulun yerine koy.',
     },
     noLocalChoice: {
       title: 'Yerel tercihin yok',
-      advice: 'Yerel tercih zorunludur. Kayıt alanından yerel yerleştirmeyle alan okullar ekle.',
+      advice:
+        'Yerel tercih zorunludur. Kayıt alanındaki, yerel yerleştirmeyle öğrenci alan okullardan ekle.',
     },
     tooManyLocalChoices: {
       title: `En fazla ${RULES.maxLocalChoices} yerel tercih yazılabilir`,
@@ -50,15 +52,15 @@ export const listCheck = {
     },
   },
   replayTitle: 'Geçmiş yıllarda bu liste',
-  replayHint: 'Sınavla alan tercihlerin bu sırayla seni nereye yerleştirirdi?',
-  noPlacement: 'Sınavla alan bir tercihe yerleşemezdin',
-  exceedsChoiceLimit: `Bu okul, sınavla alan ilk ${RULES.maxExamChoices} tercihinin dışında.`,
+  replayHint: 'Merkezî yerleştirme tercihlerin bu sırayla seni nereye yerleştirirdi?',
+  noPlacement: 'Merkezî yerleştirmede bir okula yerleşemezdin',
+  exceedsChoiceLimit: `Bu okul, merkezî yerleştirmedeki ilk ${RULES.maxExamChoices} tercihinin dışında.`,
   skippedChoices: 'O yıl verisi olmadığı için atlananlar:',
   stepsTitle: 'Tercihler nasıl teslim edilir?',
   stepsDate: `${RULES.guideYear} kılavuzuna göre. Son söz bu yılın kılavuzunundur.`,
   steps: [
     `e-Okul’da önce yerel tercihlerini yap: en fazla ${RULES.maxLocalChoices} okul. İlk ${RULES.registrationAreaChoices} okul kendi kayıt alanından olmalı.`,
-    `Sonra sınavla alan en fazla ${RULES.maxExamChoices} okulu, istersen ${RULES.maxBoardingChoices} pansiyonlu okulu da isteme sırana göre yaz.`,
+    `Sonra sınavla öğrenci alan en fazla ${RULES.maxExamChoices} okulu, istersen ${RULES.maxBoardingChoices} pansiyonlu okulu da isteme sırana göre yaz.`,
     'Tercihlerini bir ortaokul müdürlüğüne onaylat.',
     'Puanının yettiği ilk tercihe yerleşirsin ve yerel tercihlerin düşer. Eşitlikte okul başarı puanına bakılır.',
   ],

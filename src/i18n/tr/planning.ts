@@ -6,7 +6,7 @@ export const planning = {
   activeSet: 'Etkin sonuç',
   sourceQuestion: 'Hangi puanla plan yapalım?',
   sourceNames: { estimate: 'Temel tahmin', examScale: 'Sınav ölçeğiyle tahmin' },
-  estimateHint: 'Basit formül; temkinli kalır',
+  estimateHint: 'Basit formül; çoğunlukla temkinli',
   examScaleHint: (year: number) => `${year} katsayıları; gerçeğe daha yakın`,
   scoreKinds: {
     estimate: 'tahmin',
@@ -14,7 +14,7 @@ export const planning = {
     official: 'resmî puan',
     convertedOfficial: 'çevrilmiş resmî puan',
   },
-  examScaleOffer: (score: string) => `Sınav ölçeğiyle ≈ ${score}`,
+  examScaleOffer: (score: string) => `Sınav ölçeğiyle ≈\u00a0${score}`,
   useExamScale: 'Bunu kullan',
   conversion: (examYear: number, percentile: string, latestYear: number, score: string) =>
     `${examYear} sınavındaki ${percentile} dilim, ${latestYear} ölçeğinde ${score} puana denk gelir. Plan bu puanla yapılır.`,
@@ -33,11 +33,13 @@ export const planning = {
     target: `Taban puanla aranda en fazla ${CHANCE_SCORE_MARGIN} puan var.`,
     reach: `Taban puan, senin puanını ${CHANCE_SCORE_MARGIN} puandan fazla aşıyor.`,
   },
-  successRate: 'yetme oranı',
+  successRate: 'yerleşebilirdi',
   recordScope: (firstYear: number, lastYear: number, percentiles: string) =>
     `Oranlar ${firstYear}–${lastYear} taban puanlarıyla ölçüldü: gerçek yüzdelik dilimi ${percentiles} arasındaki öğrenciler ve önceki yılki dilimi öğrencininkinin yarısı ile iki katı arasındaki programlar için.`,
   cautiousEstimate:
     'Şu an temel tahminle plan yapıyorsun. Bu puan gerçek ölçeğin altında kaldığı için değerlendirmeler temkinlidir. Ölçülen oranlar için sınav ölçeğini seç ya da resmî sonucunu gir.',
+  optimisticEstimate:
+    'Şu an temel tahminle plan yapıyorsun. Senin cevaplarında bu puan sınav ölçeğinin üstünde çıktığı için değerlendirmeler iyimser olabilir. Sınav ölçeğini seç ya da resmî sonucunu gir.',
   chancesNeedPlan: 'Okulların durumunu görmek için Hesapla’da bir sonuç kaydet.',
   noGuarantee: 'Hiçbiri garanti değildir: taban puanlar her yıl yeniden oluşur.',
 };

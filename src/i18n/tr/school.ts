@@ -11,13 +11,16 @@ export const school = {
   columns: { year: 'Yıl', baseScore: 'Taban', percentile: 'Yüzdelik', quota: 'Kont.', rank: 'Sen' },
   cleared: 'Yeterdi',
   notCleared: 'Yetmezdi',
-  clearedSummary: (clearedCount: number, yearCount: number) =>
-    clearedCount === 0
-      ? `Sınav ölçeğiyle, verisi olan ${yearCount} yılda yetmezdi`
-      : `Sınav ölçeğiyle, ${yearCount} yılın ${clearedCount} tanesinde yeterdi`,
+  clearedSummary(clearedCount: number, yearCount: number): string {
+    if (clearedCount === 0 || clearedCount === yearCount) {
+      const years = yearCount === 1 ? 'tek yılda' : `${yearCount} yılda da`;
+      return `Sınav ölçeğiyle puanın, verisi olan ${years} ${clearedCount === 0 ? 'yetmezdi' : 'yeterdi'}`;
+    }
+    return `Sınav ölçeğiyle puanın, ${yearCount} yılın ${clearedCount} tanesinde yeterdi`;
+  },
   chanceOnExamScale: (chance: string) => `Sınav ölçeğiyle bu okul “${chance}” olurdu.`,
   interpolated: '≈ Bu yüzdelik dilim resmî değil; ara değer olarak hesaplandı.',
-  historyNeedsPlan: 'Hangi yıllarda yeteceğini görmek için Hesapla’da bir sonuç kaydet.',
+  historyNeedsPlan: 'Puanının hangi yıllarda yeteceğini görmek için Hesapla’da bir sonuç kaydet.',
   compareYears: 'Yılları karşılaştır',
   yearEnds: { from: 'İlk yıl', to: 'İkinci yıl' },
   factsTitle: 'Okul bilgileri',

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import compact from 'lodash-es/compact';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
-import { ScalableTable } from '../../components/layout/ScalableTable';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { HistoryChartCard } from '../../components/schools/HistoryChartCard';
 import { SPACING } from '../../constants/layout';
 import { MIN_COMPARISON_SIZE } from '../../domain/comparison';
@@ -19,11 +19,12 @@ import { DifferencesCard } from './components/DifferencesCard';
 import { ListButtonRow } from './components/ListButtonRow';
 import { YearCards } from './components/YearCards';
 
-const MIN_COLUMN_WIDTH = 88;
-
 export function CompareScreen({ navigation }: StackScreenProps<'compare'>): ReactNode {
   const { catalog } = useServices();
   const { strings } = useTranslation();
+  const isLargeText = useIsLargeText();
+  // The tables are out of view at first, so they render after the chart.
+  const isFirstRender = useDeferredValue(false, true);
   const schoolIds = useComparedSchoolIds();
   const schools = useMemo(() => compact(schoolIds.map(catalog.findSchool)), [catalog, schoolIds]);
   const hasHistory = schools.some(
@@ -41,19 +42,18 @@ export function CompareScreen({ navigation }: StackScreenProps<'compare'>): Reac
   return (
     <Screen>
       <StackHeader title={strings.compare.title} />
-      <ScalableTable baseWidth={schools.length * MIN_COLUMN_WIDTH}>
-        <ColumnHeaders schools={schools} />
-        <ScreenScrollView contentContainerStyle={styles.content}>
-          <ListButtonRow schools={schools} />
-          {hasHistory ? (
-            <HistoryChartCard schools={schools} />
-          ) : (
-            <Notice message={strings.compare.noFigures} />
-          )}
-          <YearCards schools={schools} />
-          <DifferencesCard schools={schools} />
-        </ScreenScrollView>
-      </ScalableTable>
+      {!isLargeText && <ColumnHeaders schools={schools} />}
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {isLargeText && <ColumnHeaders schools={schools} isStacked />}
+        <ListButtonRow schools={schools} />
+        {hasHistory ? (
+          <HistoryChartCard schools={schools} />
+        ) : (
+          <Notice message={strings.compare.noFigures} />
+        )}
+        {!isFirstRender && <YearCards schools={schools} />}
+        {!isFirstRender && <DifferencesCard schools={schools} />}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -21,19 +21,19 @@ export function ListCheckScreen(): ReactNode {
 
   return (
     <StackPage title={listCheck.title}>
-      {findings.length > 0 ? (
-        <Hint>{listCheck.intro}</Hint>
-      ) : (
+      {!plan && <Notice message={listCheck.needsPlan} />}
+      {findings.length > 0 && <Hint>{listCheck.intro}</Hint>}
+      {findings.length === 0 && plan && (
         <EmptyState illustration="list" title={listCheck.noFindings} />
       )}
       {findings.map(finding => (
         <FindingCard key={`${finding.kind} ${finding.choices[0]?.entry.id}`} finding={finding} />
       ))}
-      <SectionHeader title={listCheck.replayTitle} />
-      {plan ? (
-        <ReplayCard choices={choices} rank={plan.rank} />
-      ) : (
-        <Notice message={listCheck.needsPlan} />
+      {plan && (
+        <>
+          <SectionHeader title={listCheck.replayTitle} />
+          <ReplayCard choices={choices} rank={plan.rank} />
+        </>
       )}
       <SectionHeader title={listCheck.stepsTitle} />
       <Card>

@@ -6,7 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { CompareBar } from '../../components/schools/CompareBar';
-import { findChoice } from '../../domain/list/choices';
+import { findChoiceBySchoolId } from '../../domain/list/choices';
 import { useChoices } from '../../store/ChoicesContext';
 import { useServices } from '../../store/ServicesContext';
 import { useTranslation } from '../../store/TranslationContext';
@@ -22,7 +22,7 @@ export function SchoolScreen({ route }: StackScreenProps<'school'>): ReactNode {
   const { catalog } = useServices();
   const { strings } = useTranslation();
   const { schoolId } = route.params;
-  const choice = findChoice(useChoices(), schoolId);
+  const choice = findChoiceBySchoolId(useChoices(), schoolId);
   // The cards below the year table are out of view at first, so they render after it.
   const isFirstRender = useDeferredValue(false, true);
   const stats = catalog.getYearStats(schoolId);

@@ -6,7 +6,7 @@ import { useScrollContentStyle } from '../../components/layout/useScrollContentS
 import { CompareBar } from '../../components/schools/CompareBar';
 import { useSchoolActions } from '../../components/schools/useSchoolActions';
 import type { School } from '../../domain/dataset/types';
-import { findChoice } from '../../domain/list/choices';
+import { findChoiceBySchoolId } from '../../domain/list/choices';
 import { useChoices } from '../../store/ChoicesContext';
 import { useServices } from '../../store/ServicesContext';
 import { useComparedSchoolIds } from '../../store/useComparedSchoolIds';
@@ -44,7 +44,7 @@ export function SearchScreen(): ReactNode {
         <SchoolRow
           school={school}
           planningScore={planningScore}
-          isListed={findChoice(choices, school.id) !== undefined}
+          isListed={findChoiceBySchoolId(choices, school.id) !== undefined}
           isCompared={comparedSchoolIds.includes(school.id)}
           actions={actions}
         />

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, DeviceEventEmitter, useColorScheme } from 'react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { findBestLanguageTag } from 'react-native-localize';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { ColorScheme } from '../../../src/constants/colors';
@@ -20,19 +20,19 @@ export function setDeviceColorScheme(scheme: ColorScheme) {
   jest.mocked(useColorScheme).mockReturnValue(scheme);
 }
 
-/** Takes effect at the next render. A `height` of 0 hides the keyboard. */
-export function setKeyboardHeight(height: number) {
-  const state = { ...KeyboardController.state(), height, isVisible: height > 0 };
-  jest
-    .mocked(useKeyboardState)
-    .mockImplementation(selector => (selector ? selector(state) : state));
+export async function showKeyboard(height: number) {
+  await act(async () => DeviceEventEmitter.emit('keyboard.keyboardWillShow', { height }));
 }
 
 export function resetDevice() {
   Object.assign(initialWindowMetrics!, { frame: WINDOW_FRAME, insets: INSETS });
   setDeviceLanguages(['en']);
   setDeviceColorScheme('light');
-  setKeyboardHeight(0);
+  jest
+    .mocked(KeyboardEvents.addListener)
+    .mockImplementation((type, listener) =>
+      DeviceEventEmitter.addListener(`keyboard.${type}`, listener),
+    );
   jest
     .mocked(AppState.addEventListener)
     .mockImplementation((type, listener) =>

@@ -16,6 +16,7 @@ type Tab = 'calculate' | 'search' | 'list' | 'settings';
 export class AppDriver extends ControlDriver {
   async launch(documents: Documents = {}, path = '/') {
     await this.page.goto('/favicon.svg');
+    await this.page.evaluate(() => localStorage.clear());
     await this.page.evaluate(
       values => Object.assign(localStorage, values),
       serializeDocuments(documents),
@@ -119,7 +120,7 @@ export class AppDriver extends ControlDriver {
   async longPressSchools(schoolIds: string[]) {
     for (const schoolId of schoolIds) {
       const row = this.getSchoolRow(schoolId);
-      const pointer = await pressPointer(row);
+      const pointer = await pressPointer(row.getByText(this.strings.schoolFacts.metrics.baseScore));
       const refusal = this.getText(this.strings.errors.violations.comparisonLimit);
       await expect(row.getByText(this.strings.compare.inComparison).or(refusal)).toBeVisible();
       await pointer.release();

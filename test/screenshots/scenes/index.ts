@@ -8,12 +8,12 @@ import { searchScenes } from './search';
 import { settingsScenes } from './settings';
 import type { Scene } from './types';
 
-export const SCENES = {
-  ...calculateScenes,
-  ...searchScenes,
-  ...schoolScenes,
-  ...listScenes,
-  ...settingsScenes,
+export const SCENES_BY_AREA = {
+  calculate: calculateScenes,
+  search: searchScenes,
+  school: schoolScenes,
+  list: listScenes,
+  settings: settingsScenes,
 };
 
 const STABLE_FRAME_COUNT = 12;

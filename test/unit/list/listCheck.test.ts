@@ -32,6 +32,12 @@ describe('checkList', () => {
     ]);
   });
 
+  it('does not count a Safe choice past the tenth', () => {
+    const reachIds = getExamSchoolIds(10);
+
+    expect(getFindings('noSafeChoice', [...reachIds, safe])).toEqual([reachIds]);
+  });
+
   it('skips the Safe checks without a planning score', () => {
     expect(checkList(createTestChoices([safe, reach, local]), null)).toEqual([]);
   });

@@ -68,7 +68,7 @@ function createListOperations(app: AppProcess, model: Model, args: OperationArgu
     },
     moveEntry: {
       isSkipped: !entry,
-      runOnServices: () => listService.moveEntry(entry.id, toIndex + 1),
+      runOnServices: () => listService.moveEntry(entry.id, toIndex - index),
       runOnModel: () => model.reorderEntry(index, toIndex),
     },
     removeEntry: {

@@ -61,6 +61,7 @@ function matchesOptionalFacts(school: School, filters: SearchFilters) {
     value === null ? !filters.excludesUnknown : acceptedValues.includes(value);
   const genders = filters.gender ? ['mixed', filters.gender] : ['mixed', 'girls', 'boys'];
   return (
+    (filters.languages.length === 0 || matchesFact(school.language, filters.languages)) &&
     (filters.gender === null || matchesFact(school.gender, genders)) &&
     (!filters.requiresBoarding || matchesFact(school.boarding, genders)) &&
     (filters.hasPrepYear === null || matchesFact(school.hasPrepYear, [filters.hasPrepYear]))
@@ -76,7 +77,6 @@ function matchesSelections(school: School, { filters, planningScore }: SearchQue
     isAllowed(districtNames, school.district) &&
     isAllowed(filters.types, school.type) &&
     isAllowed(filters.admissions, school.admission) &&
-    isAllowed(filters.languages, school.language) &&
     isAllowed(filters.fields, school.field) &&
     (planningScore === null ||
       isAllowed(filters.chances, getChance(school.baseScore, planningScore)))

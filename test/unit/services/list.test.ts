@@ -1,4 +1,4 @@
-import { findChoice } from '../../../src/domain/list/choices';
+import { findChoiceBySchoolId } from '../../../src/domain/list/choices';
 import type { EntryRemoval } from '../../../src/domain/list/types';
 import { StorageWriteError } from '../../../src/services/storage/errors';
 import { createEntries, getExamSchoolIds, getSchool, SCHOOL_IDS } from '../../support/records';
@@ -53,7 +53,7 @@ describe('undoing a removal', () => {
 
   async function undoRemoval() {
     await services.listService.restoreEntry(removal);
-    return findChoice(getChoices(services), target)!;
+    return findChoiceBySchoolId(getChoices(services), target)!;
   }
 
   beforeEach(async () => {
@@ -68,7 +68,7 @@ describe('undoing a removal', () => {
   });
 
   it('keeps a reordering made meanwhile', async () => {
-    await services.listService.moveEntry(safe, 1);
+    await services.listService.moveEntry(safe, -1);
 
     await undoRemoval();
 

@@ -22,7 +22,7 @@ function getChangeTone(change: number): Tone {
 }
 
 export function NetChanges({ set, previousSet }: NetChangesProps): ReactNode {
-  const { strings, formatDecimal, formatChange } = useTranslation();
+  const { strings, formatDecimal, formatNetChange } = useTranslation();
   return (
     <Card title={strings.resultSets.netChangesTitle} gap="sm">
       <Hint>{previousSet && strings.resultSets.netChangesSince(previousSet.label)}</Hint>
@@ -35,7 +35,7 @@ export function NetChanges({ set, previousSet }: NetChangesProps): ReactNode {
           >
             {change !== null && (
               <View style={styles.change}>
-                <Pill tone={getChangeTone(change)} label={formatChange('baseScore', change)} />
+                <Pill tone={getChangeTone(change)} label={formatNetChange(change)} />
               </View>
             )}
           </FactRow>

@@ -41,7 +41,7 @@ export function SavedSetRow({
     set.kind === 'official'
       ? formatRank(plan.rank.percentile)
       : resultSets.netSummary(formatDecimal(set.totalWeightedNet)),
-    formatTimestamp(set.createdAt),
+    formatTimestamp(set.createdAt).replace(/ /g, '\u00a0'),
   ]);
   const hasOtherPlanningScore = plan.source === 'examScale' || plan.source === 'convertedOfficial';
 

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { RowPressable } from '../../../components/common/RowPressable';
-import { Row } from '../../../components/layout/Flex';
+import { Column, Row } from '../../../components/layout/Flex';
 import { useSchoolActions } from '../../../components/schools/useSchoolActions';
 import { RADII, SPACING } from '../../../constants/layout';
 import type { School } from '../../../domain/dataset/types';
@@ -17,12 +17,19 @@ import { useServices } from '../../../store/ServicesContext';
 import { useTheme } from '../../../store/ThemeContext';
 import { useTranslation } from '../../../store/TranslationContext';
 
-/** Fixed above the scrolling content, so the text is truncated. The chart legend has it in full. */
-export function ColumnHeaders({ schools }: { schools: School[] }): ReactNode {
+interface ColumnHeadersProps {
+  schools: School[];
+  /** Lists the schools one below the other, with their text in full. */
+  isStacked?: boolean;
+}
+
+/** Side by side, the text is truncated to leave room below. The chart legend has it in full. */
+export function ColumnHeaders({ schools, isStacked }: ColumnHeadersProps): ReactNode {
   const { comparisonStore } = useServices();
   const { colors } = useTheme();
   const { strings } = useTranslation();
   const { openSchool } = useSchoolActions();
+  const limitLines = (lineCount: number): number | undefined => (isStacked ? undefined : lineCount);
 
   /** Details that another programme of the same school shares go last, where truncation cuts. */
   function describeProgramme(school: School): string {
@@ -39,7 +46,7 @@ export function ColumnHeaders({ schools }: { schools: School[] }): ReactNode {
   }
 
   return (
-    <Row gap="xs" style={styles.row}>
+    <Column gap="xs" style={!isStacked && styles.row}>
       {schools.map((school, index) => {
         const seriesStyle = getSeriesStyle(index);
         const fullName = getFullSchoolName(school, strings);
@@ -49,7 +56,11 @@ export function ColumnHeaders({ schools }: { schools: School[] }): ReactNode {
             testID={`compare-${school.id}`}
             padding="none"
             gap="none"
-            style={[styles.card, { borderTopColor: colors[seriesStyle.color] }]}
+            style={[
+              styles.card,
+              !isStacked && styles.column,
+              { borderTopColor: colors[seriesStyle.color] },
+            ]}
           >
             <Row gap="none" spaceBetween style={styles.controls}>
               <SeriesMarker {...seriesStyle} />
@@ -64,29 +75,30 @@ export function ColumnHeaders({ schools }: { schools: School[] }): ReactNode {
               onPress={() => openSchool(school)}
               style={styles.identity}
             >
-              <AppText variant="smallStrong" numberOfLines={4}>
+              <AppText variant="smallStrong" numberOfLines={limitLines(4)}>
                 {school.name}
               </AppText>
-              <AppText variant="small" color="muted" numberOfLines={1}>
+              <AppText variant="small" color="muted" numberOfLines={limitLines(1)}>
                 {school.district}
               </AppText>
-              <AppText variant="small" color="muted" numberOfLines={1}>
+              <AppText variant="small" color="muted" numberOfLines={limitLines(1)}>
                 {school.cityName}
               </AppText>
-              <AppText variant="small" color="muted" numberOfLines={2}>
+              <AppText variant="small" color="muted" numberOfLines={limitLines(2)}>
                 {describeProgramme(school)}
               </AppText>
             </RowPressable>
           </Card>
         );
       })}
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
-  card: { flex: 1, borderTopWidth: 3, borderRadius: RADII.control },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  column: { flex: 1 },
+  card: { borderTopWidth: 3, borderRadius: RADII.control },
   controls: { paddingLeft: SPACING.xs, marginVertical: -SPACING.xs },
   identity: { flexGrow: 1, paddingLeft: 6, paddingRight: SPACING.xxs, paddingBottom: SPACING.sm },
 });

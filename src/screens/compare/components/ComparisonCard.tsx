@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { TableRow } from '../../../components/common/TableRow';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Column } from '../../../components/layout/Flex';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { SPACING } from '../../../constants/layout';
 import type { School } from '../../../domain/dataset/types';
+import { getFullSchoolName } from '../../../i18n/descriptions';
+import { useTranslation } from '../../../store/TranslationContext';
+import { SchoolColumns } from './SchoolColumns';
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   /** One value per school. */
   values: string[];
@@ -27,33 +31,40 @@ export function ComparisonCard({
   rows,
   hasFigures,
 }: ComparisonCardProps): ReactNode {
+  const { strings } = useTranslation();
+  const isStacked = useIsLargeText();
+  const align = isStacked ? undefined : 'center';
+
+  function describeRow({ label, values }: ComparisonRow): string {
+    const cells = schools.map(
+      (school, index) => `${getFullSchoolName(school, strings)}: ${values[index]}`,
+    );
+    return `${title}, ${label}. ${cells.join('; ')}`;
+  }
+
   return (
-    <Card padding="none" gap="none">
-      <AppText variant="cardTitle" role="heading" align="center" style={styles.title}>
+    <Card padding={isStacked ? 'md' : 'none'} gap="none">
+      <AppText variant="cardTitle" role="heading" align={align} style={styles.title}>
         {title}
       </AppText>
-      {rows.map(({ label, values }) => (
-        <TableRow
-          key={label}
-          aria-label={`${title}, ${label}. ${schools.map((school, index) => `${school.name}: ${values[index]}`).join('; ')}`}
-        >
+      {rows.map(row => (
+        <TableRow key={row.label} aria-label={describeRow(row)}>
           <Column fill gap="xxs">
-            <AppText variant="small" color="muted" align="center">
-              {label}
+            <AppText variant="small" color="muted" align={align}>
+              {row.label}
             </AppText>
-            <Row gap="xs" alignTop>
-              {schools.map((school, index) => (
+            <SchoolColumns
+              schools={schools}
+              renderCell={(_school, index) => (
                 <AppText
-                  key={school.id}
-                  variant={hasFigures ? 'bodyStrong' : 'smallStrong'}
+                  variant={hasFigures ? 'bodyStrong' : 'small'}
                   tabular={hasFigures}
-                  align="center"
-                  fill
+                  align={align}
                 >
-                  {values[index]}
+                  {row.values[index]}
                 </AppText>
-              ))}
-            </Row>
+              )}
+            />
           </Column>
         </TableRow>
       ))}

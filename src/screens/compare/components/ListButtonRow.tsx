@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../../components/common/AppText';
-import { Column, Row } from '../../../components/layout/Flex';
 import { AddToListButton } from '../../../components/schools/AddToListButton';
 import { getStatusPill } from '../../../components/schools/statusPills';
 import { useSchoolActions } from '../../../components/schools/useSchoolActions';
 import { TONES } from '../../../constants/colors';
 import type { School } from '../../../domain/dataset/types';
-import { findChoice } from '../../../domain/list/choices';
+import { findChoiceBySchoolId } from '../../../domain/list/choices';
 import { useChoices } from '../../../store/ChoicesContext';
 import { usePlan } from '../../../store/PlanContext';
 import { useTranslation } from '../../../store/TranslationContext';
+import { SchoolColumns } from './SchoolColumns';
 
 /** Each column's add-to-list button, with its chance or admission. */
 export function ListButtonRow({ schools }: { schools: School[] }): ReactNode {
@@ -18,14 +18,15 @@ export function ListButtonRow({ schools }: { schools: School[] }): ReactNode {
   const choices = useChoices();
   const planningScore = usePlan()?.score ?? null;
   return (
-    <Row gap="xs" alignTop>
-      {schools.map(school => {
+    <SchoolColumns
+      schools={schools}
+      renderCell={school => {
         const status = getStatusPill(school, planningScore, strings);
         return (
-          <Column key={school.id} fill gap="xs">
+          <>
             <AddToListButton
               school={school}
-              isListed={findChoice(choices, school.id) !== undefined}
+              isListed={findChoiceBySchoolId(choices, school.id) !== undefined}
               onPress={addToList}
             />
             {status && (
@@ -33,9 +34,9 @@ export function ListButtonRow({ schools }: { schools: School[] }): ReactNode {
                 {status.label}
               </AppText>
             )}
-          </Column>
+          </>
         );
-      })}
-    </Row>
+      }}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { Icon } from '../../../components/common/Icon';
 import { RowPressable } from '../../../components/common/RowPressable';
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
 import type { Choice } from '../../../domain/list/choices';
+import { getFullSchoolName } from '../../../i18n/descriptions';
 import { useTranslation } from '../../../store/TranslationContext';
 import type { ListActions } from '../hooks/useListActions';
 
@@ -20,22 +21,23 @@ export function DragHandle({
   actions,
   onStartDrag,
 }: DragHandleProps): ReactNode {
-  const { list } = useTranslation().strings;
+  const { strings } = useTranslation();
+  const { list } = strings;
   const moves = [
-    { name: 'moveUp', label: list.moveUp, position: entry.position - 1 },
-    { name: 'moveDown', label: list.moveDown, position: entry.position + 1 },
-  ].filter(({ position }) => position >= 1 && position <= entryCount);
+    { name: 'moveUp', label: list.moveUp, offset: -1 },
+    { name: 'moveDown', label: list.moveDown, offset: 1 },
+  ].filter(({ offset }) => entry.position + offset >= 1 && entry.position + offset <= entryCount);
 
   function performMove(event: AccessibilityActionEvent): void {
     const move = moves.find(({ name }) => name === event.nativeEvent.actionName);
     if (move) {
-      actions.moveEntry(entry, move.position);
+      actions.moveEntry(entry, move.offset);
     }
   }
 
   return (
     <RowPressable
-      aria-label={list.reorder(identity.name)}
+      aria-label={list.reorder(getFullSchoolName(identity, strings))}
       accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={performMove}
       onPressIn={onStartDrag}

@@ -37,13 +37,13 @@ export function EntryForm({ choice, entryCount, actions }: EntryFormProps): Reac
         icon="arrow-up"
         label={list.moveUp}
         disabled={entry.position === 1}
-        onPress={() => actions.moveEntry(entry, entry.position - 1)}
+        onPress={() => actions.moveEntry(entry, -1)}
       />
       <TintedIconButton
         icon="arrow-down"
         label={list.moveDown}
         disabled={entry.position === entryCount}
-        onPress={() => actions.moveEntry(entry, entry.position + 1)}
+        onPress={() => actions.moveEntry(entry, 1)}
       />
       <IconButton
         icon="trash-can-outline"

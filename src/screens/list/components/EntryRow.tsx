@@ -6,13 +6,14 @@ import { NumberBadge } from '../../../components/common/NumberBadge';
 import { RowPressable } from '../../../components/common/RowPressable';
 import { SwipeToDelete } from '../../../components/common/SwipeToDelete';
 import { useIsLargeText } from '../../../components/layout/useIsLargeText';
-import { Column, Row } from '../../../components/layout/Flex';
+import { Column } from '../../../components/layout/Flex';
 import { SPACING } from '../../../constants/layout';
 import type { Choice } from '../../../domain/list/choices';
 import { useTranslation } from '../../../store/TranslationContext';
 import type { ListActions } from '../hooks/useListActions';
 import { DragHandle } from './DragHandle';
 import { EntrySummary } from './EntrySummary';
+import { OpinionIcon } from './OpinionIcon';
 
 interface EntryRowProps {
   choice: Choice;
@@ -57,9 +58,10 @@ function EntryCard({
                 onStartDrag && styles.besideHandle,
               ]}
             >
-              <Row alignTop>
+              <Column gap="md" style={[styles.badges, isLargeText && styles.sideBySide]}>
                 <NumberBadge value={entry.position} />
-              </Row>
+                {entry.familyOpinion !== 'none' && <OpinionIcon opinion={entry.familyOpinion} />}
+              </Column>
               <Column gap="xs" fill={!isLargeText}>
                 <EntrySummary choice={choice} />
               </Column>
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.md },
   card: { flexDirection: 'row' },
   content: { flex: 1, gap: SPACING.md, padding: SPACING.md },
+  badges: { alignItems: 'center' },
   sideBySide: { flexDirection: 'row' },
   besideHandle: { paddingRight: 0 },
 });

@@ -1,9 +1,7 @@
-import compact from 'lodash-es/compact';
 import type { ReactNode } from 'react';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Pill, type PillProps } from '../../../components/common/Pill';
-import { OPINION_ICONS, OPINION_TONES } from '../../../components/entries/opinionAppearance';
 import { Row } from '../../../components/layout/Flex';
 import { SchoolName } from './SchoolName';
 import { getStatusPill } from '../../../components/schools/statusPills';
@@ -17,16 +15,9 @@ export function EntrySummary({ choice }: { choice: Choice }): ReactNode {
   const planningScore = usePlan()?.score ?? null;
   const { entry, school, identity, tags } = choice;
   const notePreview = entry.note.trim() || entry.familyNote.trim();
-  const pills = compact<PillProps>([
-    school
-      ? getStatusPill(school, planningScore, strings)
-      : { tone: 'caution', icon: 'alert-outline', label: strings.schoolFacts.noLongerListed },
-    entry.familyOpinion !== 'none' && {
-      tone: OPINION_TONES[entry.familyOpinion],
-      icon: OPINION_ICONS[entry.familyOpinion],
-      label: `${strings.list.familyFilter}: ${strings.list.opinions[entry.familyOpinion]}`,
-    },
-  ]);
+  const statusPill: PillProps | null = school
+    ? getStatusPill(school, planningScore, strings)
+    : { tone: 'caution', icon: 'alert-outline', label: strings.schoolFacts.noLongerListed };
 
   return (
     <>
@@ -39,11 +30,9 @@ export function EntrySummary({ choice }: { choice: Choice }): ReactNode {
           ])}
         </AppText>
       )}
-      {pills.length + tags.length > 0 && (
+      {(statusPill || tags.length > 0) && (
         <Row wrap gap="xs">
-          {pills.map(pill => (
-            <Pill key={pill.label} {...pill} />
-          ))}
+          {statusPill && <Pill {...statusPill} />}
           {tags.map(tag => (
             <Pill key={tag.id} tone="neutral" dotColor={tag.color} label={tag.name} />
           ))}

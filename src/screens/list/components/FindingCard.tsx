@@ -4,6 +4,7 @@ import { Card } from '../../../components/common/Card';
 import type { IconName } from '../../../components/common/Icon';
 import { IconTile } from '../../../components/common/IconTile';
 import { Row } from '../../../components/layout/Flex';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import type { Finding, FindingKind } from '../../../domain/list/listCheck';
 import { useTranslation } from '../../../store/TranslationContext';
 import { ChoiceLine } from './ChoiceLine';
@@ -22,11 +23,12 @@ const FINDING_ICONS: Record<FindingKind, IconName> = {
 };
 
 export function FindingCard({ finding }: { finding: Finding }): ReactNode {
+  const isLargeText = useIsLargeText();
   const { title, advice } = useTranslation().strings.listCheck.findings[finding.kind];
   return (
     <Card testID={`finding-${finding.kind}`}>
       <Row gap="md">
-        <IconTile icon={FINDING_ICONS[finding.kind]} tone="caution" />
+        {!isLargeText && <IconTile icon={FINDING_ICONS[finding.kind]} tone="caution" />}
         <AppText variant="cardTitle" role="heading" fill>
           {title}
         </AppText>

@@ -28,7 +28,9 @@ export function ListHeader({
   const navigation = useNavigation<StackNavigation>();
   const { list, listCheck, share } = useTranslation().strings;
   const [isShareOpen, setIsShareOpen] = useState(false);
-  const findingCount = checkList(choices, usePlan()?.score ?? null).length;
+  const plan = usePlan();
+  const findingCount = checkList(choices, plan?.score ?? null).length;
+  const noFindingsLabel = plan ? listCheck.noFindings : listCheck.incomplete;
   const examCount = filterByAdmission(choices, 'central_exam').length;
   const localCount = filterByAdmission(choices, 'local').length;
   const excessCount = examCount - SUBMISSION_RULES.maxExamChoices;
@@ -61,9 +63,7 @@ export function ListHeader({
           <LinkCard
             icon="clipboard-check-outline"
             title={listCheck.title}
-            subtitle={
-              findingCount > 0 ? listCheck.findingCount(findingCount) : listCheck.noFindings
-            }
+            subtitle={findingCount > 0 ? listCheck.findingCount(findingCount) : noFindingsLabel}
             onPress={() => navigation.navigate('listCheck')}
           />
           <ListFilterBar filter={filter} />

@@ -5,17 +5,20 @@ import DraggableFlatList, {
   type RenderItem,
 } from 'react-native-draggable-flatlist';
 import { useScrollContentStyle } from '../../../components/layout/useScrollContentStyle';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout';
 import type { Choice } from '../../../domain/list/choices';
 import { MAX_ENTRY_COUNT } from '../../../domain/list/types';
 import type { ListActions } from '../hooks/useListActions';
 import { EntryRow } from './EntryRow';
 
 const DRAG_ACTIVATION_DISTANCE = 10;
+/** A pan elsewhere would leave a stale translation in the library, which the next drag inherits. */
+const HANDLE_COLUMN = { right: 0, width: SPACING.gutter + MIN_TOUCH_SIZE + SPACING.xs };
 const DROP_SPRING = { mass: 0.2, damping: 20, stiffness: 500, energyThreshold: 1e-4 };
 
 interface ReorderableChoicesProps {
   choices: Choice[];
-  /** Must be false unless `choices` is the whole list, because a drop index is used as a position. */
+  /** Must be false unless `choices` is the whole list, because indexes stand for positions. */
   canReorder: boolean;
   actions: ListActions;
   onOpenEntry(entryId: string): void;
@@ -39,7 +42,7 @@ export function ReorderableChoices({
     const movedChoice = data[to];
     if (movedChoice && from !== to) {
       setDroppedOrder(data);
-      await actions.moveEntry(movedChoice.entry, to + 1);
+      await actions.moveEntry(movedChoice.entry, to - from);
       setDroppedOrder(null);
     }
   }
@@ -65,6 +68,7 @@ export function ReorderableChoices({
       renderItem={renderChoice}
       onDragEnd={storeDrop}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      dragHitSlop={HANDLE_COLUMN}
       animationConfig={DROP_SPRING}
       initialNumToRender={MAX_ENTRY_COUNT}
       ListHeaderComponent={header}

@@ -8,7 +8,7 @@ import { useTranslation } from '../../../store/TranslationContext';
 
 /** Each action resolves to whether it was stored. */
 export interface ListActions {
-  moveEntry(entry: ListEntry, position: number): Promise<boolean>;
+  moveEntry(entry: ListEntry, offset: number): Promise<boolean>;
   removeEntry(entry: ListEntry): Promise<boolean>;
 }
 
@@ -19,10 +19,10 @@ export function useListActions(offerUndo: Undo['offerUndo']): ListActions {
 
   return useMemo(
     () => ({
-      moveEntry: (entry, position) =>
+      moveEntry: (entry, offset) =>
         runAction(async () => {
-          await listService.moveEntry(entry.id, position);
-          AccessibilityInfo.announceForAccessibility(list.choice(position));
+          await listService.moveEntry(entry.id, offset);
+          AccessibilityInfo.announceForAccessibility(list.choice(entry.position + offset));
         }),
       removeEntry: entry =>
         runAction(async () => {

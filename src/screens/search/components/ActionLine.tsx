@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../constants/layout';
 import { useTheme } from '../../../store/ThemeContext';
 
 interface ActionLineProps {
-  icon: IconName;
+  icon?: IconName;
   message: string;
   actionLabel: string;
   onPress(): void;
@@ -35,7 +35,7 @@ export function ActionLine({
       onPress={() => onPress()}
       style={[styles.line, variantStyle]}
     >
-      <Icon name={icon} size="medium" color={isTinted ? 'primary' : 'muted'} />
+      {icon && <Icon name={icon} size="medium" />}
       <Row fill wrap={isLargeText} spaceBetween gap="xs">
         <AppText variant="caption" color={isTinted ? 'text' : 'muted'} shrink>
           {message}

@@ -14,7 +14,11 @@ import { useTranslation } from '../../../store/TranslationContext';
 import { getFilterChips } from '../filterChips';
 import { useRangeForm } from '../hooks/useRangeForm';
 import type { SchoolSearch } from '../hooks/useSchoolSearch';
-import { LIST_FILTER_FACTS, ListFilterSheet, type ListFilterGroup } from './ListFilterSheet';
+import {
+  MULTI_SELECT_FACTS,
+  MultiSelectFilterSheet,
+  type MultiSelectGroup,
+} from './MultiSelectFilterSheet';
 import { RangeFields } from './RangeFields';
 import { ShowResultsButton } from './ShowResultsButton';
 import { FactChips, ToggleChips, TypeChips } from './ToggleChips';
@@ -26,14 +30,14 @@ export function AllFiltersForm({ search }: { search: SchoolSearch }): ReactNode 
   const { labels, admissions: admissionLabels } = strings.schoolFacts;
   const { filters, updateFilters } = search;
   const rangeForm = useRangeForm(search);
-  const [openGroup, setOpenGroup] = useState<ListFilterGroup | null>(null);
+  const [openGroup, setOpenGroup] = useState<MultiSelectGroup | null>(null);
   const chipsByGroup = getFilterChips(filters, catalog.cities, translation);
 
-  function renderSelectButton(group: ListFilterGroup): ReactNode {
+  function renderSelectButton(group: MultiSelectGroup): ReactNode {
     const selection = joinDetails(chipsByGroup[group].map(chip => chip.label));
     return (
       <SelectButton
-        label={labels[LIST_FILTER_FACTS[group]]}
+        label={labels[MULTI_SELECT_FACTS[group]]}
         value={selection || strings.common.all}
         onPress={() => setOpenGroup(group)}
       />
@@ -90,7 +94,7 @@ export function AllFiltersForm({ search }: { search: SchoolSearch }): ReactNode 
         {renderSelectButton('fields')}
       </EqualColumns>
       {openGroup && (
-        <ListFilterSheet
+        <MultiSelectFilterSheet
           group={openGroup}
           search={search}
           footer={<CloseSheetButton />}

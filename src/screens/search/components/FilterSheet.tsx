@@ -6,7 +6,7 @@ import type { FilterGroup } from '../filterChips';
 import { useRangeForm } from '../hooks/useRangeForm';
 import type { SchoolSearch } from '../hooks/useSchoolSearch';
 import { AllFiltersForm } from './AllFiltersForm';
-import { ListFilterSheet } from './ListFilterSheet';
+import { MultiSelectFilterSheet } from './MultiSelectFilterSheet';
 import { RangeFields } from './RangeFields';
 import { ShowResultsButton } from './ShowResultsButton';
 import { TypeChips } from './ToggleChips';
@@ -52,7 +52,7 @@ export function FilterSheet({ group, search, onClose }: FilterSheetProps): React
       );
     default:
       return (
-        <ListFilterSheet
+        <MultiSelectFilterSheet
           group={group}
           search={search}
           onClose={onClose}

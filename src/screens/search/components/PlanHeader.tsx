@@ -58,7 +58,7 @@ export const PlanHeader = memo(function PlanHeader(): ReactNode {
       {plan?.source === 'estimate' && (
         <ActionLine
           isTinted
-          icon="scale-balance"
+
           message={strings.planning.examScaleOffer(
             formatDecimal(getLatestScaleScore(catalog, plan.rank)),
           )}

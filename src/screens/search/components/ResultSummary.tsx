@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import isEqual from 'lodash-es/isEqual';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { TextButton } from '../../../components/common/TextButton';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { SPACING } from '../../../constants/layout';
 import { EMPTY_FILTERS } from '../../../domain/search/filters';
 import { useServices } from '../../../store/ServicesContext';
@@ -17,11 +19,13 @@ export function ResultSummary({ search }: { search: SchoolSearch }): ReactNode {
   const [isSortOpen, setIsSortOpen] = useState(false);
   const { key, direction } = search.sort;
   const sortLabel = getSortKeyLabel(key, strings);
+  const countLabel = strings.search.resultCount(search.schoolIndexes.length);
+  useAnnouncement(useIsFocused() ? countLabel : null);
   return (
     <View style={styles.summary}>
       <View style={styles.count}>
-        <AppText testID="result-count" variant="captionStrong" aria-live="polite">
-          {strings.search.resultCount(search.schoolIndexes.length)}
+        <AppText testID="result-count" variant="captionStrong">
+          {countLabel}
         </AppText>
         <AppText variant="small" color="muted">
           {strings.search.figuresYear(catalog.meta.latestYear)}

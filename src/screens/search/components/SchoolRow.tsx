@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   content: { gap: SPACING.xxs, padding: SPACING.md, paddingLeft: SPACING.lg },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingTop: SPACING.xxs },
-  figures: { marginTop: SPACING.sm + SPACING.xxs, marginRight: MIN_TOUCH_SIZE },
+  figures: { marginTop: SPACING.sm + SPACING.xxs, marginRight: MIN_TOUCH_SIZE + SPACING.xs },
   addButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });

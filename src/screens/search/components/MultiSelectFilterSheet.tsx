@@ -9,13 +9,13 @@ import { useServices } from '../../../store/ServicesContext';
 import { useTranslation } from '../../../store/TranslationContext';
 import type { SchoolSearch } from '../hooks/useSchoolSearch';
 
-export const LIST_FILTER_FACTS = {
+export const MULTI_SELECT_FACTS = {
   cities: 'city',
   districts: 'district',
   languages: 'language',
   fields: 'field',
 } as const;
-export type ListFilterGroup = keyof typeof LIST_FILTER_FACTS;
+export type MultiSelectGroup = keyof typeof MULTI_SELECT_FACTS;
 
 interface PickerProps {
   search: SchoolSearch;
@@ -101,16 +101,16 @@ const PICKERS = {
 };
 
 /** A searchable picker for one of the filters with many values. */
-export function ListFilterSheet({
+export function MultiSelectFilterSheet({
   group,
   onClose,
   ...pickerProps
-}: PickerProps & { group: ListFilterGroup; onClose(): void }): ReactNode {
+}: PickerProps & { group: MultiSelectGroup; onClose(): void }): ReactNode {
   const { strings } = useTranslation();
   const Picker = PICKERS[group];
   return (
     <Sheet
-      title={strings.schoolFacts.labels[LIST_FILTER_FACTS[group]]}
+      title={strings.schoolFacts.labels[MULTI_SELECT_FACTS[group]]}
       onClose={onClose}
       isFullHeight
     >
