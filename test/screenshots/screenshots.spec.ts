@@ -34,23 +34,28 @@ function scrollToPage(page: Page, pageIndex: number) {
   }, pageIndex);
 }
 
+async function capturePages(page: Page, pathPrefix: string) {
+  await scrollToPage(page, 0);
+  for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
+    await page.screenshot({ path: `${pathPrefix}-${pageNumber}.png` });
+    if (!(await scrollToPage(page, pageNumber))) {
+      break;
+    }
+  }
+}
+
 for (const { language, colorScheme, viewport, fontScale } of VARIANTS) {
   const variantName = `${language}-${colorScheme}-${viewport.width}-${fontScale * 100}`;
 
   test.describe(variantName, () => {
     test.use({ locale: language, colorScheme, viewport });
 
-    for (const [sceneName, scene] of Object.values(SCENES_BY_AREA).flatMap(Object.entries)) {
-      test(sceneName, async ({ app, page }) => {
-        await showScene(app, scene, language, fontScale);
-        await scrollToPage(page, 0);
-        for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
-          await page.screenshot({
-            path: `build/screenshots/${variantName}/${sceneName}-${pageNumber}.png`,
-          });
-          if (!(await scrollToPage(page, pageNumber))) {
-            break;
-          }
+    for (const [area, scenes] of Object.entries(SCENES_BY_AREA)) {
+      test(area, async ({ app, page }) => {
+        test.slow();
+        for (const [sceneName, scene] of Object.entries(scenes)) {
+          await showScene(app, scene, language, fontScale);
+          await capturePages(page, `build/screenshots/${variantName}/${sceneName}`);
         }
       });
     }

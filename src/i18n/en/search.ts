@@ -3,7 +3,7 @@ import { formatCount } from './formatCount';
 
 export const search: Strings['search'] = {
   title: 'Search',
-  noPlan: 'Save a result to see your chances',
+  noPlan: 'Save a result, see your chances',
   placeholder: 'School, place or field',
   resultCount: count => formatCount(count, 'result'),
   figuresYear: year => `${year} figures`,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import {
   createEntries,
@@ -15,11 +16,16 @@ type Tab = 'calculate' | 'search' | 'list' | 'settings';
 /** Operates the preview as a user does. */
 export class AppDriver extends ControlDriver {
   async launch(documents: Documents = {}, path = '/') {
-    await this.page.goto('/favicon.svg');
-    await this.page.evaluate(() => localStorage.clear());
-    await this.page.evaluate(
-      values => Object.assign(localStorage, values),
-      serializeDocuments(documents),
+    // An init script runs on every load, so the launch id keeps it from undoing later writes.
+    await this.page.addInitScript(
+      ({ launchId, values }) => {
+        if (!sessionStorage.getItem(launchId)) {
+          sessionStorage.setItem(launchId, 'seeded');
+          localStorage.clear();
+          Object.assign(localStorage, values);
+        }
+      },
+      { launchId: randomUUID(), values: serializeDocuments(documents) },
     );
     await this.page.goto(path);
     await expect(this.page.getByTestId('estimate')).toBeVisible();

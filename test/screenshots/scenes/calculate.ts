@@ -3,7 +3,12 @@ import type { Scene } from './types';
 
 export const calculateScenes: Record<string, Scene> = {
   'calculate-empty': { documents: {} },
-  calculate: { prepare: app => app.enterAnswers() },
+  calculate: {
+    async prepare(app) {
+      await app.enterAnswers();
+      await app.page.keyboard.press('Enter');
+    },
+  },
   'calculate-errors': { prepare: app => app.enterAnswers('18/3 15/6 0/15 9/0 9/0 9/0') },
   'calculate-long-labels': {
     documents: {
