@@ -1,6 +1,6 @@
 import { getUnroundedInterval } from '../../utils/rounding';
 import type { Dataset, School } from '../dataset/types';
-import { createFactMatcher } from './factMatcher';
+import { applyFactFilters, UNKNOWN_FACT_FLAG } from './factFilters';
 import type { SearchFilters, SearchSort } from './filters';
 import { matchTexts } from './textSearch';
 
@@ -19,13 +19,13 @@ export interface SearchResult {
   unknownFactCount: number;
 }
 
-/** One pass over the schools: on Hermes, each intermediate array would cost a millisecond. */
+/** Uses plain loops: on Hermes, a callback per school or an intermediate array costs a millisecond. */
 export function searchSchools(
   { schools, searchIndex, sortOrders }: Pick<Dataset, 'schools' | 'searchIndex' | 'sortOrders'>,
   { filters, sort, planningScore }: SearchQuery,
 ): SearchResult {
-  const textMatchFlags = matchTexts(searchIndex, filters.text);
-  const matchFacts = createFactMatcher(filters, planningScore);
+  const matchFlags = matchTexts(searchIndex, filters.text);
+  applyFactFilters(schools, filters, planningScore, matchFlags);
   const interval = filters.range && getUnroundedInterval(filters.range.min, filters.range.max);
   const isPercentileRange = filters.range?.metric === 'percentile';
   // The schools are stored in ascending name order.
@@ -38,14 +38,11 @@ export function searchSchools(
   let unknownFactCount = 0;
   for (let sortPosition = 0; sortPosition < schoolCount; sortPosition += 1) {
     const index = sortOrder?.[sortPosition] ?? sortPosition;
-    if (!textMatchFlags[index]) {
+    const matchFlag = matchFlags[index];
+    if (!matchFlag) {
       continue;
     }
     const school = schools[index] as School;
-    const factMatch = matchFacts ? matchFacts(school) : 'match';
-    if (factMatch === 'mismatch') {
-      continue;
-    }
     // A missing figure is outside every range.
     const figure = isPercentileRange ? school.percentile : school.baseScore;
     if (interval && (figure === null || figure < interval.start || figure >= interval.end)) {
@@ -54,7 +51,7 @@ export function searchSchools(
     }
     resultBuffer[resultCount] = index;
     resultCount += 1;
-    unknownFactCount += factMatch === 'unknown' ? 1 : 0;
+    unknownFactCount += matchFlag === UNKNOWN_FACT_FLAG ? 1 : 0;
   }
 
   const schoolIndexes = resultBuffer.subarray(0, resultCount);

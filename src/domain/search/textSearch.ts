@@ -3,23 +3,6 @@ import uniq from 'lodash-es/uniq';
 import { foldWords } from './foldWords';
 import { getLetterMask, type TextIndex } from './textIndex';
 
-/** The positions of each word that contains `fragment`. */
-function findInsideWords(
-  { words, wordLetterMasks, positions }: TextIndex,
-  fragment: string,
-): number[][] {
-  const fragmentMask = getLetterMask(fragment);
-  const matches: number[][] = [];
-  let wordIndex = 0;
-  for (const wordMask of wordLetterMasks) {
-    if ((wordMask & fragmentMask) === fragmentMask && words[wordIndex]?.includes(fragment)) {
-      matches.push(positions[wordIndex] ?? []);
-    }
-    wordIndex += 1;
-  }
-  return matches;
-}
-
 /** The positions of each word that starts with `prefix`. */
 function findByPrefix({ words, positions }: TextIndex, prefix: string): number[][] {
   return positions.slice(sortedIndex(words, prefix), sortedIndex(words, `${prefix}\uffff`));
@@ -70,20 +53,40 @@ function findAcrossWords(
   });
 }
 
-function matchPositions(
-  index: TextIndex,
-  positionLists: number[][],
-  candidateFlags: Uint8Array,
-): Uint8Array {
-  const { stride, textCount } = index;
-  const matchFlags = new Uint8Array(textCount);
-  for (const positions of positionLists) {
-    for (const position of positions) {
-      const textNumber = (position / stride) | 0;
-      matchFlags[textNumber] = candidateFlags[textNumber] as number;
-    }
+/** Copies the flag of each text that has one of `positions`. */
+function copyFlags(
+  positions: number[],
+  stride: number,
+  source: Uint8Array,
+  target: Uint8Array,
+): void {
+  for (const position of positions) {
+    const textNumber = (position / stride) | 0;
+    target[textNumber] = source[textNumber] as number;
   }
-  return matchFlags;
+}
+
+/** Returns null if no text contains `fragment`. */
+function matchFragment(
+  index: TextIndex,
+  fragment: string,
+  candidateFlags: Uint8Array,
+): Uint8Array | null {
+  const matchFlags = new Uint8Array(index.textCount);
+  const fragmentMask = getLetterMask(fragment);
+  const spanningPositions = findAcrossWords(index, fragment).flat();
+  copyFlags(spanningPositions, index.stride, candidateFlags, matchFlags);
+
+  let hasOccurrence = spanningPositions.length > 0;
+  let wordIndex = 0;
+  for (const wordMask of index.wordLetterMasks) {
+    if ((wordMask & fragmentMask) === fragmentMask && index.words[wordIndex]?.includes(fragment)) {
+      copyFlags(index.positions[wordIndex] ?? [], index.stride, candidateFlags, matchFlags);
+      hasOccurrence = true;
+    }
+    wordIndex += 1;
+  }
+  return hasOccurrence ? matchFlags : null;
 }
 
 /** A shortcut for a query word of one letter, which occurs at most positions of the index. */
@@ -108,15 +111,12 @@ function matchLetter(index: TextIndex, letter: string, candidateFlags: Uint8Arra
 export function matchTexts(index: TextIndex, query: string): Uint8Array {
   let matchFlags: Uint8Array = new Uint8Array(index.textCount).fill(1);
   for (const word of uniq(foldWords(query))) {
-    if (/^[a-z]$/.test(word)) {
-      matchFlags = matchLetter(index, word, matchFlags);
-      continue;
+    const matchWord = /^[a-z]$/.test(word) ? matchLetter : matchFragment;
+    const remainingFlags = matchWord(index, word, matchFlags);
+    if (!remainingFlags) {
+      return matchFlags.fill(0);
     }
-    const positionLists = findInsideWords(index, word).concat(findAcrossWords(index, word));
-    matchFlags = matchPositions(index, positionLists, matchFlags);
-    if (positionLists.length === 0) {
-      break;
-    }
+    matchFlags = remainingFlags;
   }
   return matchFlags;
 }

@@ -1,10 +1,11 @@
 import isEqual from 'lodash-es/isEqual';
 import type { School } from '../dataset/types';
 import { classifyChance, type Chance } from '../planning/chance';
-import { EMPTY_FILTERS, type LocationFilters, type SearchFilters } from './filters';
+import { EMPTY_FILTERS, type District, type SearchFilters } from './filters';
 
-/** `unknown`: no known fact rules the school out, but a filtered fact is not known. */
-type FactMatch = 'match' | 'unknown' | 'mismatch';
+/** The match flag of a school that no known fact rules out, but whose filtered fact is unknown. */
+export const UNKNOWN_FACT_FLAG = 2;
+
 type SchoolPredicate = (school: School) => boolean;
 
 const OPPOSITE_GENDERS = { girls: 'boys', boys: 'girls' } as const;
@@ -14,13 +15,11 @@ function createLookup(values: string[]): Partial<Record<string, true>> | null {
   return values.length > 0 ? Object.fromEntries(values.map(value => [value, true])) : null;
 }
 
-function createLocationPredicate({ cityCodes, districts }: LocationFilters): SchoolPredicate {
-  const districtNamesByCity = new Map(cityCodes.map(code => [code, new Set<string>()]));
-  districts.forEach(({ cityCode, name }) => districtNamesByCity.get(cityCode)?.add(name));
-  return school => {
-    const names = districtNamesByCity.get(school.cityCode);
-    return names !== undefined && (names.size === 0 || names.has(school.district));
-  };
+/** A city without a selected district matches as a whole. */
+function createDistrictPredicate(districts: District[]): SchoolPredicate {
+  const namesByCity = new Map(districts.map(({ cityCode }) => [cityCode, new Set<string>()]));
+  districts.forEach(({ cityCode, name }) => namesByCity.get(cityCode)?.add(name));
+  return school => namesByCity.get(school.cityCode)?.has(school.district) ?? true;
 }
 
 function createChancePredicate(chances: Chance[], planningScore: number): SchoolPredicate {
@@ -28,17 +27,20 @@ function createChancePredicate(chances: Chance[], planningScore: number): School
     baseScore !== null && chances.includes(classifyChance(baseScore, planningScore));
 }
 
-/** Checks every filter other than the text and the range. Null if all of them are off. */
-export function createFactMatcher(
+/** Clears `matchFlags` for the schools that fail a filter other than the text and the range. */
+export function applyFactFilters(
+  schools: School[],
   filters: SearchFilters,
   planningScore: number | null,
-): ((school: School) => FactMatch) | null {
+  matchFlags: Uint8Array,
+): void {
   if (isEqual({ ...filters, text: '', range: null }, EMPTY_FILTERS)) {
-    return null;
+    return;
   }
   const { gender, requiresBoarding, hasPrepYear } = filters;
   const oppositeGender = gender === null ? undefined : OPPOSITE_GENDERS[gender];
-  const isInLocations = filters.cityCodes.length > 0 && createLocationPredicate(filters);
+  const cities = filters.cityCodes.length > 0 && new Set(filters.cityCodes);
+  const isInDistricts = filters.districts.length > 0 && createDistrictPredicate(filters.districts);
   const types = createLookup(filters.types);
   const admissions = createLookup(filters.admissions);
   const languages = createLookup(filters.languages);
@@ -47,11 +49,17 @@ export function createFactMatcher(
     filters.chances.length > 0 &&
     planningScore !== null &&
     createChancePredicate(filters.chances, planningScore);
-  const unknownFactResult = filters.excludesUnknown ? 'mismatch' : 'unknown';
+  const unknownFactFlag = filters.excludesUnknown ? 0 : UNKNOWN_FACT_FLAG;
 
-  return school => {
+  const schoolCount = schools.length;
+  for (let index = 0; index < schoolCount; index += 1) {
+    if (!matchFlags[index]) {
+      continue;
+    }
+    const school = schools[index] as School;
     const isMismatch =
-      (isInLocations && !isInLocations(school)) ||
+      (cities && !cities.has(school.cityCode)) ||
+      (isInDistricts && !isInDistricts(school)) ||
       (types && !types[school.type]) ||
       (admissions && !admissions[school.admission]) ||
       (languages && school.language !== null && !languages[school.language]) ||
@@ -60,14 +68,15 @@ export function createFactMatcher(
       school.gender === oppositeGender ||
       (requiresBoarding && (school.boarding === 'none' || school.boarding === oppositeGender)) ||
       (hasPrepYear !== null && school.hasPrepYear === !hasPrepYear);
-    if (isMismatch) {
-      return 'mismatch';
-    }
     const hasUnknownFact =
       (languages !== null && school.language === null) ||
       (gender !== null && school.gender === null) ||
       (requiresBoarding && school.boarding === null) ||
       (hasPrepYear !== null && school.hasPrepYear === null);
-    return hasUnknownFact ? unknownFactResult : 'match';
-  };
+    if (isMismatch) {
+      matchFlags[index] = 0;
+    } else if (hasUnknownFact) {
+      matchFlags[index] = unknownFactFlag;
+    }
+  }
 }
