@@ -1,8 +1,13 @@
 import { getUnroundedInterval } from '../../utils/rounding';
-import type { Dataset, School } from '../dataset/types';
+import type { Dataset } from '../dataset/types';
 import { applyFactFilters, UNKNOWN_FACT_FLAG } from './factFilters';
-import type { SearchFilters, SearchSort } from './filters';
+import type { FigureRange, SearchFilters, SearchSort } from './filters';
 import { matchTexts } from './textSearch';
+
+/** A match flag of 0 is a mismatch. This bit and UNKNOWN_FACT_FLAG qualify a match. */
+const IN_RANGE_FLAG = 4;
+
+type SearchableDataset = Pick<Dataset, 'schools' | 'searchIndex' | 'sortOrders'>;
 
 export interface SearchQuery {
   filters: SearchFilters;
@@ -19,39 +24,56 @@ export interface SearchResult {
   unknownFactCount: number;
 }
 
+function flagSchoolsInRange(
+  { schools, sortOrders }: SearchableDataset,
+  { metric, min, max }: FigureRange,
+  matchFlags: Uint8Array,
+): void {
+  const { start, end } = getUnroundedInterval(min, max);
+  for (const index of sortOrders[metric].ascending) {
+    // Missing figures are sorted last, and are outside every range.
+    const figure = schools[index]?.[metric] ?? Infinity;
+    if (figure >= end) {
+      return;
+    }
+    if (figure >= start && matchFlags[index]) {
+      matchFlags[index] |= IN_RANGE_FLAG;
+    }
+  }
+}
+
 /** Uses plain loops: on Hermes, a callback per school or an intermediate array costs a millisecond. */
 export function searchSchools(
-  { schools, searchIndex, sortOrders }: Pick<Dataset, 'schools' | 'searchIndex' | 'sortOrders'>,
+  dataset: SearchableDataset,
   { filters, sort, planningScore }: SearchQuery,
 ): SearchResult {
-  const matchFlags = matchTexts(searchIndex, filters.text);
-  applyFactFilters(schools, filters, planningScore, matchFlags);
-  const interval = filters.range && getUnroundedInterval(filters.range.min, filters.range.max);
-  const isPercentileRange = filters.range?.metric === 'percentile';
+  const { range } = filters;
+  const matchFlags = matchTexts(dataset.searchIndex, filters.text);
+  applyFactFilters(dataset.schools, filters, planningScore, matchFlags);
+  if (range) {
+    flagSchoolsInRange(dataset, range, matchFlags);
+  }
   // The schools are stored in ascending name order.
-  const sortOrder = sort.key === 'name' ? null : sortOrders[sort.key][sort.direction];
+  const sortOrder = sort.key === 'name' ? null : dataset.sortOrders[sort.key][sort.direction];
 
-  const schoolCount = schools.length;
+  const schoolCount = dataset.schools.length;
   const resultBuffer = new Uint32Array(schoolCount);
   let resultCount = 0;
   let outOfRangeCount = 0;
   let unknownFactCount = 0;
   for (let sortPosition = 0; sortPosition < schoolCount; sortPosition += 1) {
-    const index = sortOrder?.[sortPosition] ?? sortPosition;
-    const matchFlag = matchFlags[index];
-    if (!matchFlag) {
+    const index = sortOrder ? (sortOrder[sortPosition] as number) : sortPosition;
+    const flags = matchFlags[index];
+    if (!flags) {
       continue;
     }
-    const school = schools[index] as School;
-    // A missing figure is outside every range.
-    const figure = isPercentileRange ? school.percentile : school.baseScore;
-    if (interval && (figure === null || figure < interval.start || figure >= interval.end)) {
+    if (range && !(flags & IN_RANGE_FLAG)) {
       outOfRangeCount += 1;
       continue;
     }
     resultBuffer[resultCount] = index;
     resultCount += 1;
-    unknownFactCount += matchFlag === UNKNOWN_FACT_FLAG ? 1 : 0;
+    unknownFactCount += flags & UNKNOWN_FACT_FLAG ? 1 : 0;
   }
 
   const schoolIndexes = resultBuffer.subarray(0, resultCount);
