@@ -22,7 +22,7 @@ export function FilterBar({ search }: { search: SchoolSearch }): ReactNode {
   };
 
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       {FILTER_GROUPS.map(group => (
         <Fragment key={group}>
           {chipsByGroup[group].map(({ label, removal }) => (
