@@ -43,7 +43,10 @@ export function createListService(store: DocumentStore): ListService {
         // Reads the snapshot, so that unreadable links do not block the removal.
         const tagIds = getLinkedTagIds(store.getSnapshot().entryTags, entryId);
         await access.write('listEntries', removeEntry(entries, entryId));
-        await pruneOrphanLinks(access);
+        // Unreadable links are missing from `tagIds`, so they must stay stored for Undo.
+        if (tagIds.length > 0) {
+          await pruneOrphanLinks(access);
+        }
         return { entry, tagIds };
       }),
 
